@@ -1,0 +1,4 @@
+export * from './identifiers';
+export * from './passwords';
+export * from './records';
+export * from './sessions';

@@ -1,0 +1,78 @@
+import {
+  MINUTE_MS,
+  dayNumberAt,
+  dayNumberOf,
+  minutesOf,
+  wallClockOf,
+  weekdayOfDayNumber,
+  type Interval,
+} from '../time';
+
+/** A period's hours together with its facility's zone. */
+export interface Schedule {
+  timezone: string;
+  startDate: string;
+  endDate: string;
+  weekdays: readonly number[];
+  dailyStart: string;
+  dailyEnd: string;
+  slotMinutes: number;
+  endedFrom?: string | null;
+}
+
+export interface WorkingDay extends Interval {
+  dayNumber: number;
+}
+
+/** The last day in force, which is before the first if it ended that early. */
+export function lastDayOf(
+  schedule: Pick<Schedule, 'endDate' | 'endedFrom'>,
+): number {
+  const planned = dayNumberOf(schedule.endDate);
+  return schedule.endedFrom
+    ? Math.min(planned, dayNumberOf(schedule.endedFrom) - 1)
+    : planned;
+}
+
+/** Each working day's window, in order; with `near`, only the dates that it touches. */
+export function workingDaysOf(
+  schedule: Schedule,
+  near?: Interval,
+): WorkingDay[] {
+  const {timezone, weekdays} = schedule;
+  const instantOn = wallClockOf(timezone);
+  const opens = minutesOf(schedule.dailyStart);
+  const closes = minutesOf(schedule.dailyEnd);
+  const first = Math.max(
+    dayNumberOf(schedule.startDate),
+    near ? dayNumberAt(near.start, timezone) : -Infinity,
+  );
+  const last = Math.min(
+    lastDayOf(schedule),
+    near ? dayNumberAt(near.end, timezone) : Infinity,
+  );
+
+  const days: WorkingDay[] = [];
+  for (let dayNumber = first; dayNumber <= last; dayNumber++) {
+    if (weekdays.includes(weekdayOfDayNumber(dayNumber))) {
+      days.push({
+        dayNumber,
+        start: instantOn(dayNumber, opens),
+        end: instantOn(dayNumber, closes),
+      });
+    }
+  }
+  return days;
+}
+
+/** Slots step through each window in real minutes; a partial last one is dropped. */
+export function slotsOf(schedule: Schedule, near?: Interval): Interval[] {
+  const length = schedule.slotMinutes * MINUTE_MS;
+  const slots: Interval[] = [];
+  for (const day of workingDaysOf(schedule, near)) {
+    for (let start = day.start; start + length <= day.end; start += length) {
+      slots.push({start, end: start + length});
+    }
+  }
+  return slots;
+}

@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './pages';
+export * from './scalars';
+export * from './text';
