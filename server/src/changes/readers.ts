@@ -1,0 +1,13 @@
+import type {RecordKind, Records} from '@doctor-companion/domain';
+import type {Viewer} from '../accounts/standing';
+import type {Db} from '../db/tables';
+
+type Reader<Kind extends RecordKind> = (
+  db: Db,
+  viewer: Viewer,
+  ids: string[],
+  now: number,
+) => Promise<Records[Kind]>;
+
+/** For each kind: those of the given records that the doctor may still see. */
+export const READERS: {[Kind in RecordKind]?: Reader<Kind>} = {};

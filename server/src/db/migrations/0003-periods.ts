@@ -1,0 +1,22 @@
+export default `
+create table periods (
+  id text primary key,
+  "providerId" text not null references providers,
+  "facilityId" text not null references facilities,
+  "startDate" text not null,
+  "endDate" text not null,
+  weekdays text not null,
+  "dailyStart" text not null,
+  "dailyEnd" text not null,
+  "slotMinutes" integer not null,
+  "replacesId" text,
+  status text not null,
+  "reviewerReason" text,
+  "endedFrom" text,
+  "submittedAt" bigint,
+  "decidedAt" bigint,
+  "updatedAt" bigint not null,
+  history text not null
+);
+create index periods_by_provider on periods ("providerId", "startDate", id);
+`;

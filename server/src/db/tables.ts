@@ -1,0 +1,18 @@
+import type {Kysely} from 'kysely';
+import type {AccountTables} from '../accounts/tables';
+import type {AuditTables} from '../audit/tables';
+import type {BookingTables} from '../bookings/tables';
+import type {ChangeTables} from '../changes/tables';
+import type {NotificationTables} from '../notifications/tables';
+import type {PeriodTables} from '../periods/tables';
+
+/** Instants are epoch milliseconds, lists are JSON text, and flags are 0 or 1. */
+export type Tables = AccountTables &
+  AuditTables &
+  BookingTables &
+  ChangeTables &
+  NotificationTables &
+  PeriodTables;
+
+/** The pool, or a transaction. */
+export type Db = Kysely<Tables>;

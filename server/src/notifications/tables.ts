@@ -1,0 +1,13 @@
+import type {Notification} from '@doctor-companion/domain';
+
+export interface NotificationRow extends Omit<
+  Notification,
+  'read' | 'createdAt'
+> {
+  readAt: number | null;
+  createdAt: number;
+}
+
+export interface NotificationTables {
+  notifications: NotificationRow;
+}
