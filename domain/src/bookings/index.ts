@@ -1,1 +1,5 @@
 export * from './records';
+export * from './requests';
+export * from './resolutions';
+export * from './statuses';
+export * from './visits';

@@ -59,3 +59,14 @@ export const bookingSchema = z
   })
   .meta({id: 'Booking'});
 export type Booking = z.infer<typeof bookingSchema>;
+
+/** What the platform sees: everything but the doctor's private note. */
+export const platformBookingSchema = bookingSchema
+  .omit({providerNote: true})
+  .meta({id: 'PlatformBooking'});
+export type PlatformBooking = z.infer<typeof platformBookingSchema>;
+
+export const slotSchema = z
+  .object({startAt: z.string(), endAt: z.string()})
+  .meta({id: 'Slot'});
+export type Slot = z.infer<typeof slotSchema>;
