@@ -1,0 +1,15 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import UnsentChangesScreen from '../screens/Unsent/UnsentChangesScreen';
+import type {SignedInParams} from './params';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator<SignedInParams>();
+
+export default function SignedInStack() {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
+    </Stack.Navigator>
+  );
+}

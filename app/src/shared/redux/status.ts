@@ -1,0 +1,44 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+interface StatusState {
+  /** Whether our API answered the last request. */
+  online: boolean;
+  /** When the cache was last known to match the server. */
+  syncedAt: number | null;
+  syncFailed: boolean;
+  /** The persisted parts that cannot be read or written just now. */
+  failingStorage: Record<string, boolean>;
+}
+
+const initialState: StatusState = {
+  online: true,
+  syncedAt: null,
+  syncFailed: false,
+  failingStorage: {},
+};
+
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState,
+  reducers: {
+    reachabilityFound(status, {payload}: PayloadAction<boolean>) {
+      status.online = payload;
+    },
+    synced(status, {payload}: PayloadAction<number>) {
+      status.syncedAt = payload;
+      status.syncFailed = false;
+    },
+    syncFailed(status) {
+      status.syncFailed = true;
+    },
+    storageChecked(
+      status,
+      {payload}: PayloadAction<{part: string; failing: boolean}>,
+    ) {
+      status.failingStorage[payload.part] = payload.failing;
+    },
+  },
+});
+
+export const {reachabilityFound, synced, syncFailed, storageChecked} =
+  statusSlice.actions;
