@@ -1,4 +1,4 @@
-/* eslint-env jest */
+/* global jest */
 // Stand-ins for the native halves of the libraries, which only a phone has.
 require('react-native-gesture-handler/jestSetup');
 

@@ -7,8 +7,6 @@ export {expect};
 
 /** Each test has a stand-in of its own, one clinic in Asia/Riyadh, and one doctor. */
 export const test = base.extend({
-  // Playwright reads a fixture's needs from this pattern, so it must be there.
-  // eslint-disable-next-line no-empty-pattern
   async server({}, provide) {
     const server = await spawnStandIn();
     await provide(server);

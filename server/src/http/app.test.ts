@@ -1,3 +1,4 @@
+import WebSocket from 'ws';
 import {z} from 'zod';
 import {NOW, serverForEachTest} from '../../test/harness';
 import {audit} from '../audit/record';
@@ -170,8 +171,10 @@ describe('catching up', () => {
   });
 
   test('is prompted by the live feed, which closes when the session ends', async () => {
-    const socket = await server.app.injectWS('/live');
+    const url = await server.app.listen({host: '127.0.0.1'});
+    const socket = new WebSocket(`${url}/live`);
     const next = event => new Promise(resolve => socket.once(event, resolve));
+    await next('open');
     socket.send(doctor.token);
     const {revision} = JSON.parse(await next('message'));
     const [announced] = await Promise.all([
@@ -183,6 +186,5 @@ describe('catching up', () => {
     await server.db.updateTable('sessions').set({endedAt: 1}).execute();
     const [code] = await Promise.all([next('close'), server.signIn(doctor.id)]);
     expect(code).toBe(4401);
-    socket.terminate();
   });
 });
