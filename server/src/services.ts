@@ -1,4 +1,4 @@
-import type {EventEmitter} from 'node:events';
+import {EventEmitter} from 'node:events';
 import type {Database} from './db/database';
 
 /** The only source of "now" for every rule. */
@@ -24,4 +24,9 @@ export interface Services {
   /** Emits a provider's id, as the event's name, when their data or sessions move. */
   feed: EventEmitter;
   operatorKey: string;
+}
+
+/** A doctor may have any number of phones listening. */
+export function createFeed(): EventEmitter {
+  return new EventEmitter().setMaxListeners(0);
 }

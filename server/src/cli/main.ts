@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {version} from '../../../package.json';
 import {printable} from './output';
+import {standInCommand} from './standIn';
 
 const program = new Command('doctor-companion')
   .description(
@@ -9,7 +10,10 @@ const program = new Command('doctor-companion')
   .version(version)
   .showHelpAfterError('(add --help for usage)');
 
+standInCommand(program);
+
 program.parseAsync().catch((error: Error) => {
   console.error(error.message.split('\n').map(printable).join('\n'));
-  process.exitCode = 1;
+  // A server that failed to start may still hold connections to its database.
+  process.exit(1);
 });

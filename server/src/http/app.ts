@@ -17,6 +17,8 @@ import {serveWebApp} from './webApp';
 import {markReplays} from './writes';
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** How long a client may take to send its request. */
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface AppOptions extends Pick<
   FastifyServerOptions,
@@ -40,6 +42,14 @@ export async function buildApp(
     logger: options.logger,
     trustProxy: options.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
+    // Node enforces the time-out only if it is given when the server is made.
+    http: {
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      connectionsCheckingInterval: 5000,
+    },
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that is already on its way at shutdown is served too.
+    return503OnClosing: false,
     // The stock lines quote URLs. Ours names the route, and nothing a user sent.
     logController: new LogController({disableRequestLogging: true}),
     frameworkErrors: replyWithError,

@@ -1,5 +1,5 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {ApiError} from './errors';
+import {ApiError, internalError} from './errors';
 
 const CODES: Record<number, string> = {
   413: 'too_large',
@@ -38,7 +38,5 @@ export function replyWithError(
       .send(refusal.body);
   }
   request.log.error(loggable(error), 'request failed');
-  return reply
-    .code(500)
-    .send({code: 'internal_error', message: 'The server failed. Try again.'});
+  return reply.code(500).send(internalError().body);
 }

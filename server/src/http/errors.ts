@@ -67,3 +67,10 @@ export function tooManyRequests(waitSeconds: number) {
     {'retry-after': String(waitSeconds)},
   );
 }
+
+export function internalError() {
+  return new ApiError(500, {
+    code: 'internal_error',
+    message: 'The server failed. Try again.',
+  });
+}
