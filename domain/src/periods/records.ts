@@ -59,3 +59,9 @@ export const periodSchema = z
   })
   .meta({id: 'AvailabilityPeriod'});
 export type Period = z.infer<typeof periodSchema>;
+
+/** A period with what it takes from its facility. */
+export interface ZonedPeriod extends Period {
+  timezone: string;
+  facilityName: string;
+}

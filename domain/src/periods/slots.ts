@@ -8,9 +8,8 @@ import {
   type Interval,
 } from '../time';
 
-/** A period's hours together with its facility's zone. */
-export interface Schedule {
-  timezone: string;
+/** When a period applies, on its facility's wall clock. */
+export interface Hours {
   startDate: string;
   endDate: string;
   weekdays: readonly number[];
@@ -20,18 +19,31 @@ export interface Schedule {
   endedFrom?: string | null;
 }
 
+/** A period's hours together with its facility's zone. */
+export interface Schedule extends Hours {
+  timezone: string;
+}
+
 export interface WorkingDay extends Interval {
   dayNumber: number;
 }
 
 /** The last day in force, which is before the first if it ended that early. */
 export function lastDayOf(
-  schedule: Pick<Schedule, 'endDate' | 'endedFrom'>,
+  schedule: Pick<Hours, 'endDate' | 'endedFrom'>,
 ): number {
   const planned = dayNumberOf(schedule.endDate);
   return schedule.endedFrom
     ? Math.min(planned, dayNumberOf(schedule.endedFrom) - 1)
     : planned;
+}
+
+/** Whether ending a period from this date would shorten it. */
+export function endsEarlier(
+  schedule: Pick<Hours, 'endDate' | 'endedFrom'>,
+  endedFrom: string,
+): boolean {
+  return dayNumberOf(endedFrom) <= lastDayOf(schedule);
 }
 
 /** Each working day's window, in order; with `near`, only the dates that it touches. */

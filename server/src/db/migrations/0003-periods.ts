@@ -19,4 +19,9 @@ create table periods (
   history text not null
 );
 create index periods_by_provider on periods ("providerId", "startDate", id);
+create index periods_in_force on periods ("providerId", "endDate");
+create index periods_by_start on periods ("startDate", id);
+create index periods_by_status on periods (status, "startDate", id);
+create index periods_by_facility on periods ("facilityId", "startDate", id);
+create index periods_to_review on periods ("facilityId", status, "startDate", id);
 `;
