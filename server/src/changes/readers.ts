@@ -1,6 +1,8 @@
 import type {RecordKind, Records} from '@doctor-companion/domain';
 import type {Viewer} from '../accounts/standing';
+import {readBookings} from '../bookings/queries';
 import type {Db} from '../db/tables';
+import {readUnavailability} from '../unavailability/queries';
 
 type Reader<Kind extends RecordKind> = (
   db: Db,
@@ -10,4 +12,7 @@ type Reader<Kind extends RecordKind> = (
 ) => Promise<Records[Kind]>;
 
 /** For each kind: those of the given records that the doctor may still see. */
-export const READERS: {[Kind in RecordKind]?: Reader<Kind>} = {};
+export const READERS: {[Kind in RecordKind]?: Reader<Kind>} = {
+  bookings: readBookings,
+  unavailability: readUnavailability,
+};

@@ -5,6 +5,7 @@ import type {BookingTables} from '../bookings/tables';
 import type {ChangeTables} from '../changes/tables';
 import type {NotificationTables} from '../notifications/tables';
 import type {PeriodTables} from '../periods/tables';
+import type {UnavailabilityTables} from '../unavailability/tables';
 
 /** Instants are epoch milliseconds, lists are JSON text, and flags are 0 or 1. */
 export type Tables = AccountTables &
@@ -12,7 +13,8 @@ export type Tables = AccountTables &
   BookingTables &
   ChangeTables &
   NotificationTables &
-  PeriodTables;
+  PeriodTables &
+  UnavailabilityTables;
 
 /** The pool, or a transaction. */
 export type Db = Kysely<Tables>;
