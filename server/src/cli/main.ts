@@ -1,5 +1,6 @@
 import {Command} from 'commander';
 import {version} from '../../../package.json';
+import {bookingCommand} from './commands/booking';
 import {printable} from './output';
 import {standInCommand} from './standIn';
 
@@ -11,6 +12,7 @@ const program = new Command('doctor-companion')
   .showHelpAfterError('(add --help for usage)');
 
 standInCommand(program);
+bookingCommand(program);
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message.split('\n').map(printable).join('\n'));
