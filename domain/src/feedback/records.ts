@@ -14,3 +14,9 @@ export const feedbackSchema = z
   })
   .meta({id: 'Feedback'});
 export type Feedback = z.infer<typeof feedbackSchema>;
+
+/** A feedback item as its facility sees it. */
+export const platformFeedbackSchema = feedbackSchema.extend({
+  providerName: z.string(),
+});
+export type PlatformFeedback = z.infer<typeof platformFeedbackSchema>;

@@ -26,3 +26,11 @@ export const messageSchema = z
   })
   .meta({id: 'Message'});
 export type Message = z.infer<typeof messageSchema>;
+
+/** A thread as its facility sees it. */
+export const platformThreadSchema = threadSchema.extend({
+  providerName: z.string(),
+  /** `provider` means that the doctor waits for an answer. */
+  lastSenderRole: messageSchema.shape.senderRole,
+});
+export type PlatformThread = z.infer<typeof platformThreadSchema>;

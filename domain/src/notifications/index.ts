@@ -1,1 +1,2 @@
+export * from './deviceTokens';
 export * from './records';

@@ -2,6 +2,9 @@ import type {RecordKind, Records} from '@doctor-companion/domain';
 import type {Viewer} from '../accounts/standing';
 import {readBookings} from '../bookings/queries';
 import type {Db} from '../db/tables';
+import {readFeedback} from '../feedback/queries';
+import {readMessages, readThreads} from '../messages/queries';
+import {readNotifications} from '../notifications/inbox';
 import {readUnavailability} from '../unavailability/queries';
 
 type Reader<Kind extends RecordKind> = (
@@ -13,6 +16,10 @@ type Reader<Kind extends RecordKind> = (
 
 /** For each kind: those of the given records that the doctor may still see. */
 export const READERS: {[Kind in RecordKind]?: Reader<Kind>} = {
+  notifications: readNotifications,
+  threads: readThreads,
+  messages: readMessages,
+  feedback: readFeedback,
   bookings: readBookings,
   unavailability: readUnavailability,
 };

@@ -1,4 +1,4 @@
-import type {Notification} from '@doctor-companion/domain';
+import type {DeviceRegistration, Notification} from '@doctor-companion/domain';
 
 export interface NotificationRow extends Omit<
   Notification,
@@ -10,4 +10,5 @@ export interface NotificationRow extends Omit<
 
 export interface NotificationTables {
   notifications: NotificationRow;
+  deviceTokens: DeviceRegistration & {sessionId: string; updatedAt: number};
 }
