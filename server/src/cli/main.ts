@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {version} from '../../../package.json';
 import {bookingCommand} from './commands/booking';
+import {backupCommand} from './backup';
 import {printable} from './output';
 import {standInCommand} from './standIn';
 
@@ -12,6 +13,7 @@ const program = new Command('doctor-companion')
   .showHelpAfterError('(add --help for usage)');
 
 standInCommand(program);
+backupCommand(program);
 bookingCommand(program);
 
 program.parseAsync().catch((error: Error) => {

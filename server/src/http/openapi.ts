@@ -7,6 +7,7 @@ import {
 import {version} from '../../../package.json';
 import {accessOf} from './access';
 import type {Api} from './api';
+import {docsPage, type ApiDocument} from './docsPage';
 
 /** Describes every route added after it, from the route's own schemas. */
 export async function describeRoutes(api: Api) {
@@ -33,5 +34,17 @@ export async function describeRoutes(api: Api) {
     '/openapi.json',
     {config: {access: 'open'}, schema: {hide: true}},
     async () => api.swagger(),
+  );
+  api.get(
+    '/docs',
+    {config: {access: 'open'}, schema: {hide: true}},
+    (_request, reply) =>
+      reply
+        .type('text/html; charset=utf-8')
+        .header(
+          'content-security-policy',
+          "default-src 'none'; style-src 'unsafe-inline'",
+        )
+        .send(docsPage(api.swagger() as ApiDocument)),
   );
 }
