@@ -1,3 +1,4 @@
+export * from './agenda';
 export * from './records';
 export * from './requests';
 export * from './resolutions';

@@ -1,0 +1,33 @@
+import {UPCOMING, bookingsOnDays, groupByDate} from '@doctor-companion/domain';
+import {useDeferredValue, useMemo, useState} from 'react';
+import type {Filters} from '../../components/Bookings/UpcomingFilters';
+import {selectBookings} from '../../shared/redux/bookings';
+import {useAppSelector} from '../../shared/redux/hooks';
+import {selectFacilities} from '../../shared/redux/selectors';
+
+export const NO_FILTERS: Filters = {status: null, facilityId: null};
+
+export function useUpcoming(now: number) {
+  const [chosen, setFilters] = useState(NO_FILTERS);
+  const facilities = useAppSelector(selectFacilities);
+  // Deferred, so that a tap on the screen above is drawn first.
+  const all = useDeferredValue(useAppSelector(selectBookings));
+  const {status} = chosen;
+  // The chosen facility may since have withdrawn.
+  const facilityId =
+    facilities.find(({id}) => id === chosen.facilityId)?.id ?? null;
+
+  const sections = useMemo(() => {
+    const matching = bookingsOnDays(all, facilities, UPCOMING, now).filter(
+      booking =>
+        (!status || booking.status === status) &&
+        (!facilityId || booking.facilityId === facilityId),
+    );
+    return groupByDate(matching, facilities).map(({date, bookings}) => ({
+      key: date,
+      data: bookings,
+    }));
+  }, [all, facilities, now, status, facilityId]);
+
+  return {sections, filters: {status, facilityId}, setFilters};
+}
