@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import UnsentChangesScreen from '../screens/Unsent/UnsentChangesScreen';
 import type {SignedInParams} from './params';
 import Tabs from './Tabs';
@@ -9,6 +10,7 @@ export default function SignedInStack() {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
     </Stack.Navigator>
   );
