@@ -45,6 +45,6 @@ export async function describeRoutes(api: Api) {
           'content-security-policy',
           "default-src 'none'; style-src 'unsafe-inline'",
         )
-        .send(docsPage(api.swagger() as ApiDocument)),
+        .send(docsPage(api.swagger() as unknown as ApiDocument)),
   );
 }
