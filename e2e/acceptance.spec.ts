@@ -1,5 +1,11 @@
 // The specification's eleven acceptance checks, under its names and in its order.
 import {
+  bookingRows,
+  openBooking,
+  riyadh,
+  statusOnServer,
+} from './support/bookings';
+import {
   button,
   expect,
   openTab,
@@ -14,7 +20,28 @@ test.describe('Signing in', () => {
 });
 
 test.describe('The day', () => {
-  // 2, 3
+  test('2. Today ordering', async ({page, server, doctor}) => {
+    await server.booking(doctor, riyadh('09:00'), {patientName: 'Mei Sample'});
+    await server.booking(doctor, riyadh('08:30'));
+    await signIn(page, doctor);
+    await expect(bookingRows(page)).toHaveText([/08:30Omar/, /09:00Mei/]);
+  });
+
+  test('3. No-show timing', async ({page, server, doctor}) => {
+    const {id} = await server.booking(doctor, riyadh('07:50'));
+    await server.platform('POST', `/bookings/${id}/confirm`);
+    await page.clock.install();
+    await signIn(page, doctor);
+    await openBooking(page);
+    await expect(button(page, 'Mark no-show')).toBeDisabled();
+
+    await server.switches({now: riyadh('08:04')});
+    await page.clock.fastForward('03:00');
+    await expect(button(page, 'Mark no-show')).toBeDisabled();
+    await server.switches({now: riyadh('08:05')});
+    await page.clock.fastForward('02:00');
+    await expect(button(page, 'Mark no-show')).toBeEnabled();
+  });
 });
 
 test.describe('Availability', () => {
@@ -26,7 +53,21 @@ test.describe('Emergencies', () => {
 });
 
 test.describe('Poor signal', () => {
-  // 9
+  test('9. Offline queue', async ({page, context, server, doctor}) => {
+    const booking = await server.booking(doctor, riyadh('08:30'));
+    await signIn(page, doctor);
+    await context.setOffline(true);
+    await expect(shown(page, /^Offline — last updated 08:0\d$/)).toBeVisible();
+
+    await openBooking(page);
+    await button(page, 'Mark arrived').click();
+    await button(page, 'Back').click();
+    await expect(bookingRows(page)).toHaveText([/Arrived/]);
+    expect(await statusOnServer(server, booking)()).toBe('booked');
+
+    await context.setOffline(false);
+    await expect.poll(statusOnServer(server, booking)).toBe('arrived');
+  });
 });
 
 test.describe('Feedback', () => {
@@ -34,5 +75,15 @@ test.describe('Feedback', () => {
 });
 
 test.describe('Changes elsewhere', () => {
-  // 11
+  test('11. Server wins', async ({page, server, doctor}) => {
+    const {id} = await server.booking(doctor, riyadh('08:30'));
+    await signIn(page, doctor);
+    await openBooking(page);
+    await expect(shown(page, 'This booking was updated.')).toBeHidden();
+
+    await server.platform('POST', `/bookings/${id}/cancel`);
+    await expect(shown(page, 'This booking was updated.')).toBeVisible();
+    await expect(shown(page, 'Cancelled').first()).toBeVisible();
+    await expect(button(page, 'Mark arrived')).toBeHidden();
+  });
 });
