@@ -1,10 +1,10 @@
 import {
-  toIso,
   toIsoOrNull,
   type Booking,
   type Interval,
   type PlatformBooking,
 } from '@doctor-companion/domain';
+import {quickIso} from './quickIso';
 import type {BookingRow} from './tables';
 
 export function toPlatformBooking(row: BookingRow): PlatformBooking {
@@ -17,8 +17,8 @@ export function toPlatformBooking(row: BookingRow): PlatformBooking {
     patientSex: row.patientSex,
     patientPhone: row.patientPhone,
     visitType: row.visitType,
-    startAt: toIso(row.startAt),
-    endAt: toIso(row.endAt),
+    startAt: quickIso(row.startAt),
+    endAt: quickIso(row.endAt),
     status: row.status,
     patientNotes: row.patientNotes,
     staffNotes: row.staffNotes,
@@ -26,7 +26,7 @@ export function toPlatformBooking(row: BookingRow): PlatformBooking {
     resolution: row.resolution,
     proposedStartAt: toIsoOrNull(row.proposedStartAt),
     history: JSON.parse(row.history),
-    updatedAt: toIso(row.updatedAt),
+    updatedAt: quickIso(row.updatedAt),
   };
 }
 

@@ -6,6 +6,7 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type SqliteDatabase,
+  type SqliteStatement,
 } from 'kysely';
 import type {Database} from './database';
 import type {Tables} from './tables';
@@ -19,9 +20,30 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
+/** better-sqlite3 makes objects of rows at half the speed that JavaScript does. */
+function readingArrays(
+  statement: Sqlite.Statement<unknown[], unknown[]>,
+): SqliteStatement {
+  const names = statement.columns().map(column => column.name);
+  return {
+    reader: true,
+    run: parameters => statement.run(parameters),
+    iterate: parameters => statement.raw(false).iterate(parameters),
+    all: parameters =>
+      statement
+        .raw()
+        .all(parameters)
+        .map(values => {
+          const row: Record<string, unknown> = {};
+          names.forEach((name, index) => (row[name] = values[index]));
+          return row;
+        }),
+  };
+}
+
 /** Kysely prepares each query anew, which costs more than running most of them. */
 function reusingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   return {
     close: () => file.close(),
     get inTransaction() {
@@ -33,7 +55,8 @@ function reusingStatements(file: Sqlite.Database): SqliteDatabase {
         if (statements.size >= MAX_PREPARED_STATEMENTS) {
           statements.clear();
         }
-        statement = file.prepare(sql);
+        const prepared = file.prepare<unknown[], unknown[]>(sql);
+        statement = prepared.reader ? readingArrays(prepared) : prepared;
         statements.set(sql, statement);
       }
       return statement;
