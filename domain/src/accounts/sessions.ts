@@ -38,3 +38,15 @@ export const signedInSchema = tokensSchema.extend({
   mustChangePassword: z.boolean(),
 });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const deviceSessionSchema = z
+  .object({
+    id: z.string(),
+    deviceName: z.string(),
+    createdAt: z.string(),
+    lastUsedAt: z.string(),
+    /** The session that asked. */
+    current: z.boolean(),
+  })
+  .meta({id: 'Session'});
+export type DeviceSession = z.infer<typeof deviceSessionSchema>;

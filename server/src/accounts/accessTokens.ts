@@ -1,7 +1,8 @@
 import {precompiled} from '../db/precompiled';
 import {accountDisabled, unauthorized} from '../http/errors';
 import type {Services} from '../services';
-import {hashSecret} from './secrets';
+import {retireOtherPairs} from './auth/rotation';
+import {hashSecret, sessionIdOf} from './secrets';
 import {authorizedFacilities, toStanding, type Viewer} from './standing';
 
 export interface Session extends Viewer {
@@ -32,27 +33,28 @@ const sessionWithToken = precompiled<{sessionId: string; accessHash: string}>()(
         'reloadBefore',
         'accessExpiresAt',
         'retiredAt',
+        'parentHash',
         authorizedFacilities,
       ])
       .where('sessions.id', '=', arg('sessionId')),
 );
-
-const TOKEN = /^([\w-]{1,64})\.[\w-]{43}$/;
 
 /**
  * The live session that an access token belongs to. A disabled account is
  * refused as such whatever the token's state, so that its phone learns to wipe.
  */
 export async function sessionOfToken(
-  {database, clock}: Services,
+  services: Services,
   token: string,
   {evenIfStale = false} = {},
 ): Promise<Session> {
-  const sessionId = TOKEN.exec(token)?.[1];
+  const {database, clock} = services;
+  const sessionId = sessionIdOf(token);
+  const accessHash = hashSecret(token);
   const [row] = sessionId
     ? await sessionWithToken(database.db, {
         sessionId,
-        accessHash: hashSecret(token),
+        accessHash,
       })
     : [];
   if (!row) {
@@ -66,6 +68,9 @@ export async function sessionOfToken(
   const fresh = row.retiredAt === null && now < (row.accessExpiresAt ?? 0);
   if (row.endedAt !== null || now >= row.expiresAt || !(fresh || evenIfStale)) {
     throw unauthorized();
+  }
+  if (fresh && row.parentHash !== null) {
+    await retireOtherPairs(services, row, accessHash);
   }
   return {
     id: row.id,

@@ -2,6 +2,7 @@ import {timingSafeEqual} from 'node:crypto';
 import {audit} from '../audit/record';
 import {newId} from '../db/ids';
 import type {Write} from '../db/writes';
+import {found} from '../http/errors';
 import type {Services} from '../services';
 import {hashSecret, newSecret} from './secrets';
 
@@ -36,6 +37,15 @@ export async function createKey(
     detail: fields.name,
   });
   return {id, ...fields, key};
+}
+
+export async function revokeKey(write: Write, id: string): Promise<void> {
+  const query = write.db
+    .deleteFrom('keys')
+    .where('id', '=', id)
+    .returning(['facilityId', 'name']);
+  const {facilityId, name} = found(await query.executeTakeFirst(), 'key');
+  await audit(write, {action: 'key_revoked', facilityId, detail: name});
 }
 
 export async function findKey(

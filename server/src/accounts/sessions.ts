@@ -1,10 +1,12 @@
 import {DAY_MS, MINUTE_MS, toIso, type Tokens} from '@doctor-companion/domain';
 import {newId} from '../db/ids';
+import type {Db} from '../db/tables';
 import type {ProviderWrite, Write} from '../db/writes';
 import {hashSecret, newSecret} from './secrets';
 
 export const ACCESS_MS = 15 * MINUTE_MS;
 export const IDLE_MS = 7 * DAY_MS;
+export const LONGEST_SESSION_MS = 30 * DAY_MS;
 
 export async function mintTokens(
   write: Write,
@@ -45,4 +47,33 @@ export async function openSession(
   };
   await write.db.insertInto('sessions').values(session).execute();
   return mintTokens(write, session, null);
+}
+
+export function selectLiveSessions(db: Db, providerId: string, now: number) {
+  return db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('providerId', '=', providerId)
+    .where('expiresAt', '>', now)
+    .where('endedAt', 'is', null);
+}
+
+/** Ends the provider's live sessions, and returns how many there were. */
+export async function endSessions(
+  write: ProviderWrite,
+  {only, except}: {only?: string; except?: string} = {},
+): Promise<number> {
+  let query = write.db
+    .updateTable('sessions')
+    .set({endedAt: write.now})
+    .where('providerId', '=', write.providerId)
+    .where('expiresAt', '>', write.now)
+    .where('endedAt', 'is', null);
+  if (only) {
+    query = query.where('id', '=', only);
+  }
+  if (except) {
+    query = query.where('id', '!=', except);
+  }
+  return Number((await query.executeTakeFirst()).numUpdatedRows);
 }

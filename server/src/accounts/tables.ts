@@ -56,4 +56,21 @@ export interface AccountTables {
     accessExpiresAt: number;
     retiredAt: number | null;
   };
+  /** Identifiers are hashed, since people type passwords into that field. */
+  signInWaits: {
+    identifierHash: string;
+    address: string;
+    failures: number;
+    lastFailedAt: number;
+  };
+  signInFailures: {identifierHash: string; at: number};
+  knownAddresses: {providerId: string; address: string; signedInAt: number};
+  /** A spent code stays for an hour, to count the mails sent. */
+  resetCodes: {
+    id: string;
+    providerId: string;
+    codeHash: string;
+    triesLeft: number;
+    createdAt: number;
+  };
 }

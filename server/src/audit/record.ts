@@ -1,4 +1,6 @@
+import {sql} from 'kysely';
 import {newId} from '../db/ids';
+import {precompiled} from '../db/precompiled';
 import type {Write} from '../db/writes';
 
 interface AuditEvent {
@@ -11,17 +13,52 @@ interface AuditEvent {
   detail?: string;
 }
 
-export async function audit(write: Write, event: AuditEvent): Promise<void> {
-  await write.db
+const shareWithFacilities = precompiled<{
+  providerId: string;
+  at: number;
+  id: string;
+}>()((db, arg) =>
+  db
+    .insertInto('auditReaders')
+    .columns(['readerId', 'entryAt', 'entryId'])
+    .expression(
+      db
+        .selectFrom('authorizations')
+        .select([
+          'facilityId',
+          sql`cast(${arg('at')} as bigint)`.as('at'),
+          arg('id').as('id'),
+        ])
+        .where('providerId', '=', arg('providerId'))
+        .where('withdrawnAt', 'is', null),
+    ),
+);
+
+/** An event of the whole account can be read by each facility that authorizes it now. */
+export async function audit(
+  write: Write,
+  {action, providerId, facilityId, detail = ''}: AuditEvent,
+): Promise<void> {
+  const {db, now: at} = write;
+  const id = newId();
+  await db
     .insertInto('audit')
     .values({
-      id: newId(),
-      at: write.now,
-      action: event.action,
+      id,
+      at,
+      action,
       by: write.author.by,
-      providerId: event.providerId ?? null,
-      facilityId: event.facilityId ?? null,
-      detail: event.detail ?? '',
+      providerId,
+      facilityId,
+      detail,
     })
     .execute();
+  if (facilityId) {
+    await db
+      .insertInto('auditReaders')
+      .values({readerId: facilityId, entryAt: at, entryId: id})
+      .execute();
+  } else if (providerId) {
+    await shareWithFacilities(db, {providerId, at, id});
+  }
 }

@@ -8,4 +8,6 @@ export interface AuditTables {
     facilityId: string | null;
     detail: string;
   };
+  /** The facilities that may read each entry, fixed when it was written. */
+  auditReaders: {readerId: string; entryAt: number; entryId: string};
 }

@@ -61,6 +61,40 @@ create table "tokenPairs" (
   "retiredAt" bigint
 );
 create index token_pairs_by_session on "tokenPairs" ("sessionId", "retiredAt");
+create index token_pairs_by_age on "tokenPairs" ("accessExpiresAt");
+
+create table "signInWaits" (
+  "identifierHash" text not null,
+  address text not null,
+  failures integer not null,
+  "lastFailedAt" bigint not null,
+  primary key ("identifierHash", address)
+);
+create index sign_in_waits_by_age on "signInWaits" ("lastFailedAt");
+
+create table "signInFailures" (
+  "identifierHash" text not null,
+  at bigint not null
+);
+create index sign_in_failures_by_identifier on "signInFailures" ("identifierHash", at);
+create index sign_in_failures_by_age on "signInFailures" (at);
+
+create table "knownAddresses" (
+  "providerId" text not null references providers,
+  address text not null,
+  "signedInAt" bigint not null,
+  primary key ("providerId", address)
+);
+create index known_addresses_by_age on "knownAddresses" ("signedInAt");
+
+create table "resetCodes" (
+  id text primary key,
+  "providerId" text not null references providers,
+  "codeHash" text not null,
+  "triesLeft" integer not null,
+  "createdAt" bigint not null
+);
+create index reset_codes_by_provider on "resetCodes" ("providerId", "createdAt");
 
 create table audit (
   id text primary key,
@@ -73,5 +107,11 @@ create table audit (
 );
 create index audit_by_time on audit (at, id);
 create index audit_by_provider on audit ("providerId", at, id);
-create index audit_by_facility on audit ("facilityId", at, id);
+
+create table "auditReaders" (
+  "readerId" text not null,
+  "entryAt" bigint not null,
+  "entryId" text not null,
+  primary key ("readerId", "entryAt", "entryId")
+);
 `;
