@@ -1,5 +1,6 @@
 import {
   MINUTE_MS,
+  dateOfDayNumber,
   dayNumberAt,
   dayNumberOf,
   minutesOf,
@@ -36,6 +37,12 @@ export function lastDayOf(
   return schedule.endedFrom
     ? Math.min(planned, dayNumberOf(schedule.endedFrom) - 1)
     : planned;
+}
+
+export function lastDateOf(
+  schedule: Pick<Hours, 'endDate' | 'endedFrom'>,
+): string {
+  return dateOfDayNumber(lastDayOf(schedule));
 }
 
 /** Whether ending a period from this date would shorten it. */
@@ -75,6 +82,14 @@ export function workingDaysOf(
     }
   }
   return days;
+}
+
+export function countSlotsIn(
+  day: Interval,
+  {slotMinutes}: Pick<Hours, 'slotMinutes'>,
+): number {
+  const minutes = (day.end - day.start) / MINUTE_MS;
+  return Math.max(0, Math.floor(minutes / slotMinutes));
 }
 
 /** Slots step through each window in real minutes; a partial last one is dropped. */

@@ -1,5 +1,6 @@
-import {formatDateRange, formatWeekday, dateOfDayNumber} from '../time';
-import {lastDayOf, type Hours} from './slots';
+import {formatDateRange, formatMoment, formatWeekday, timeAt, type Interval} from '../time';
+import type {Clash} from './overlap';
+import {lastDateOf, type Hours, type Schedule} from './slots';
 
 /** "Mon", "Mon, Wed", or a run of three or more as "Mon–Fri". */
 export function formatWeekdays(weekdays: readonly number[]): string {
@@ -26,7 +27,7 @@ export function formatWindow(hours: Pick<Hours, 'dailyStart' | 'dailyEnd'>) {
 
 /** The dates in force, or the planned ones if it was ended before it began. */
 export function formatDatesOf(hours: Hours): string {
-  const lastDate = dateOfDayNumber(lastDayOf(hours));
+  const lastDate = lastDateOf(hours);
   return formatDateRange(
     hours.startDate,
     lastDate < hours.startDate ? hours.endDate : lastDate,
@@ -37,4 +38,24 @@ export function formatDatesOf(hours: Hours): string {
 export function formatHours(hours: Hours): string {
   const weekly = `${formatWeekdays(hours.weekdays)} ${formatWindow(hours)}`;
   return `${weekly}, ${formatDatesOf(hours)}`;
+}
+
+/** "Mon 15 Mar, 11:00–14:00 in Europe/London". */
+function formatOnClock({start, end}: Interval, timezone: string): string {
+  const until = timeAt(end, timezone).replace('00:00', '24:00');
+  return `${formatMoment(start, timezone)}–${until} in ${timezone}`;
+}
+
+/** Names the other period and, when the zones differ, both clocks. */
+export function formatClash(ours: Schedule, {other, meetings}: Clash): string {
+  const named = `Overlaps your ${other.status} period at ${other.facilityName}: ${formatHours(other)}.`;
+  const [first] = meetings;
+  if (!first || other.timezone === ours.timezone) {
+    return named;
+  }
+  const shared = {
+    start: Math.max(first.ours.start, first.theirs.start),
+    end: Math.min(first.ours.end, first.theirs.end),
+  };
+  return `${named} They first meet on ${formatOnClock(shared, ours.timezone)}, which is ${formatOnClock(shared, other.timezone)}.`;
 }

@@ -5,6 +5,7 @@ import {
   type PeriodEvent,
 } from '@doctor-companion/domain';
 import {nextUpdatedAt, type ProviderWrite} from '../db/writes';
+import {conflict} from '../http/errors';
 import type {PeriodRow} from './tables';
 
 export function toPeriod(row: PeriodRow): Period {
@@ -59,4 +60,18 @@ export async function updatePeriod(
     .execute();
   write.changed('periods', row.id);
   return toPeriod({...row, ...saved});
+}
+
+/** Refuses a step that the period's status does not allow. */
+export function requireStatus(
+  row: PeriodRow,
+  status: Period['status'],
+  step: string,
+): void {
+  if (row.status !== status) {
+    throw conflict(
+      `Only ${status} periods can be ${step}, and this one's status is ${row.status}.`,
+      toPeriod(row),
+    );
+  }
 }
