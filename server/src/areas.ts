@@ -12,6 +12,8 @@ import {feedbackRoutes, platformFeedbackRoutes} from './feedback/routes';
 import {platformMessageRoutes} from './messages/platformRoutes';
 import {messageRoutes} from './messages/routes';
 import {notificationRoutes} from './notifications/routes';
+import {platformPeriodRoutes} from './periods/platformRoutes';
+import {periodRoutes} from './periods/routes';
 import {unavailabilityRoutes} from './unavailability/routes';
 
 /** Each area's routes. */
@@ -27,6 +29,8 @@ export const AREAS = [
   platformBookingRoutes,
   unavailabilityRoutes,
   changeRoutes,
+  periodRoutes,
+  platformPeriodRoutes,
   notificationRoutes,
   messageRoutes,
   platformMessageRoutes,

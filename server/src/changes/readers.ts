@@ -5,6 +5,7 @@ import type {Db} from '../db/tables';
 import {readFeedback} from '../feedback/queries';
 import {readMessages, readThreads} from '../messages/queries';
 import {readNotifications} from '../notifications/inbox';
+import {readPeriodsById} from '../periods/queries';
 import {readUnavailability} from '../unavailability/queries';
 
 type Reader<Kind extends RecordKind> = (
@@ -15,11 +16,12 @@ type Reader<Kind extends RecordKind> = (
 ) => Promise<Records[Kind]>;
 
 /** For each kind: those of the given records that the doctor may still see. */
-export const READERS: {[Kind in RecordKind]?: Reader<Kind>} = {
+export const READERS: {[Kind in RecordKind]: Reader<Kind>} = {
   notifications: readNotifications,
   threads: readThreads,
   messages: readMessages,
   feedback: readFeedback,
+  periods: readPeriodsById,
   bookings: readBookings,
   unavailability: readUnavailability,
 };

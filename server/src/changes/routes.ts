@@ -46,7 +46,7 @@ async function readChanges(
   for (const kind of RECORD_KINDS) {
     const ids = rows.filter(row => row.kind === kind).map(row => row.recordId);
     if (ids.length > 0) {
-      const records = (await READERS[kind]?.(db, session, ids, now)) ?? [];
+      const records = await READERS[kind](db, session, ids, now);
       const visible = new Set(records.map(record => record.id));
       Object.assign(changes.changed, {[kind]: records});
       changes.removed.push(
