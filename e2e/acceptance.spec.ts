@@ -16,7 +16,17 @@ import {
 } from './support/fixtures';
 
 test.describe('Signing in', () => {
-  // 1
+  test('1. Forced password change', async ({page, server, clinic}) => {
+    await submitSignIn(page, await server.issue(clinic));
+    await expect(shown(page, 'Choose your password')).toBeVisible();
+    await page.getByLabel('New password').fill('abc');
+    await page.getByLabel('Repeat it').fill('abc');
+    await button(page, 'Save and continue').click();
+    await expect(page.getByRole('alert')).toHaveText(
+      'Use at least 8 characters.',
+    );
+    await expect(page.getByRole('tab')).toHaveCount(0);
+  });
 });
 
 test.describe('The day', () => {

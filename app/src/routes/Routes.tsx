@@ -55,7 +55,7 @@ export default function Routes() {
       return <SignedIn provider={session.provider} />;
     default:
       return (
-        <Navigation key={session.phase}>
+        <Navigation>
           <SignedOutStack />
         </Navigation>
       );

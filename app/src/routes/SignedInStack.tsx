@@ -1,5 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
+import ChangePasswordScreen from '../screens/Profile/ChangePasswordScreen';
+import DevicesScreen from '../screens/Profile/DevicesScreen';
 import UnsentChangesScreen from '../screens/Unsent/UnsentChangesScreen';
 import type {SignedInParams} from './params';
 import Tabs from './Tabs';
@@ -11,6 +13,8 @@ export default function SignedInStack() {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
     </Stack.Navigator>
   );

@@ -2,7 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type SignedOutParams = {
-  SignIn: undefined;
+  SignIn: {resetFor: string} | undefined;
   RequestReset: {identifier: string};
   ResetPassword: {identifier: string};
   FirstPassword: undefined;

@@ -30,11 +30,19 @@ interface Props {
   text: ReactNode;
   kind?: keyof typeof KINDS;
   icon?: IconName;
+  /** Keeps screen readers from announcing each change of the text. */
+  quiet?: boolean;
   /** Actions, below the text. */
   children?: ReactNode;
 }
 
-export default function Notice({text, kind = 'info', icon, children}: Props) {
+export default function Notice({
+  text,
+  kind = 'info',
+  icon,
+  quiet,
+  children,
+}: Props) {
   if (!text) {
     return null;
   }
@@ -49,7 +57,7 @@ export default function Notice({text, kind = 'info', icon, children}: Props) {
       <View style={styles.body}>
         <Text
           role={kind === 'error' ? 'alert' : undefined}
-          aria-live="polite"
+          aria-live={quiet ? 'off' : 'polite'}
           color={look.ink}>
           {text}
         </Text>

@@ -1,11 +1,13 @@
 import {
+  deviceSessionSchema,
   doneSchema,
+  type ResetPassword,
   signedInSchema,
   tokensSchema,
   type ChangePassword,
   type SignIn,
 } from '@doctor-companion/domain';
-import {post} from './requests';
+import {list, post, remove} from './requests';
 
 export const signInRequest = (fields: SignIn) =>
   post('/auth/sign-in', signedInSchema, fields);
@@ -17,3 +19,14 @@ export const changePasswordRequest = (fields: ChangePassword) =>
   post('/auth/change-password', signedInSchema, fields);
 
 export const signOutRequest = () => post('/auth/sign-out', doneSchema);
+
+export const resetCodeRequest = (identifier: string) =>
+  post('/auth/forgot-password', doneSchema, {identifier});
+
+export const resetPasswordRequest = (fields: ResetPassword) =>
+  post('/auth/reset-password', doneSchema, fields);
+
+export const devicesRequest = () => list('/auth/sessions', deviceSessionSchema);
+
+export const endSessionRequest = (id: string) =>
+  remove(`/auth/sessions/${id}`, doneSchema);

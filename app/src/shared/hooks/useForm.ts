@@ -11,6 +11,12 @@ interface FormOptions<Values> {
   onSubmit(values: Values): Promise<unknown> | void;
 }
 
+export interface TextFieldBinding {
+  value: string;
+  error: string | undefined;
+  onChangeText(text: string): void;
+}
+
 type TextKey<Values> = {
   [Name in keyof Values & string]: Values[Name] extends string ? Name : never;
 }[keyof Values & string];
@@ -58,7 +64,7 @@ export function useForm<Values extends object>({
     /** Why the last submit failed, when no one field is to blame. */
     failure: formik.status as string | undefined,
     /** The props of a TextField. */
-    field: (name: TextKey<Values>) => ({
+    field: (name: TextKey<Values>): TextFieldBinding => ({
       value: String(formik.values[name]),
       error: errorOf(name),
       onChangeText: (text: string) => formik.setFieldValue(name, text),
