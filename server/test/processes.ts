@@ -84,7 +84,7 @@ export function caller(url: string, token = '') {
     });
     const text = await reply.text();
     if (!reply.ok) {
-      throw new Error(`${method} ${path} gave ${reply.status}: ${text}`);
+      throw new Error(`${method} ${path}: ${reply.status} ${text}`);
     }
     return JSON.parse(text);
   };

@@ -1,31 +1,15 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
 import {resolve} from 'node:path';
-import {createInterface} from 'node:readline';
+import {OPERATOR_KEY, caller, startProcess} from './processes';
 
 export const CLI = resolve(__dirname, '../../dist/cli.js');
-export const OPERATOR_KEY = 'an-operator-key-for-the-tests-only';
+export {OPERATOR_KEY};
 export const PASSWORD = 'stethoscope-42';
 /** A Monday, 08:00 in Asia/Riyadh. */
 export const MONDAY = '2027-05-24T05:00:00.000Z';
 
 /** Plays the platform, and works the switches, of a running stand-in. */
 export function remoteOf(url) {
-  const as = token => async (method, path, body) => {
-    const reply = await fetch(url + path, {
-      method,
-      headers: {
-        authorization: `Bearer ${token}`,
-        'content-type': 'application/json',
-      },
-      body: body && JSON.stringify(body),
-    });
-    const text = await reply.text();
-    if (!reply.ok) {
-      throw new Error(`${method} ${path}: ${reply.status} ${text}`);
-    }
-    return JSON.parse(text);
-  };
+  const as = token => caller(url, token);
   const call = as(OPERATOR_KEY);
   const platform = (method, path, body) =>
     call(method, `/platform${path}`, body);
@@ -113,27 +97,18 @@ export function remoteOf(url) {
 
 /** Runs the built stand-in as a process of its own, with its clock at MONDAY. */
 export async function spawnStandIn() {
-  const child = spawn(process.execPath, [CLI, 'stand-in'], {
-    env: {...process.env, HOST: '127.0.0.1', PORT: '0', OPERATOR_KEY},
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  const url = await new Promise((found, failed) => {
-    createInterface(child.stdout).on('line', line => {
-      const address = /Listening on (\S+)/.exec(line)?.[1];
-      return address && found(address);
-    });
-    exited.then(() =>
-      failed(new Error('The stand-in did not start. Run `npm run build`.')),
-    );
-  });
-  const remote = remoteOf(url);
+  const server = await startProcess([CLI, 'stand-in']);
+  const remote = remoteOf(server.url);
   await remote.switches({now: MONDAY});
   return {
     ...remote,
     async stop() {
-      child.kill('SIGKILL');
-      await exited;
+      await server.stop('SIGKILL');
+      // Below its greeting it prints only faults, as JSON.
+      server
+        .output()
+        .match(/^{.*/gm)
+        ?.forEach(fault => console.error(fault));
     },
   };
 }

@@ -3,6 +3,7 @@ import {version} from '../../../package.json';
 import {bookingCommand} from './commands/booking';
 import {backupCommand} from './backup';
 import {printable} from './output';
+import {serveCommand} from './serve';
 import {standInCommand} from './standIn';
 
 const program = new Command('doctor-companion')
@@ -12,6 +13,7 @@ const program = new Command('doctor-companion')
   .version(version)
   .showHelpAfterError('(add --help for usage)');
 
+serveCommand(program);
 standInCommand(program);
 backupCommand(program);
 bookingCommand(program);
