@@ -1,6 +1,10 @@
 import {Command} from 'commander';
 import {version} from '../../../package.json';
+import {auditCommand} from './commands/audit';
 import {bookingCommand} from './commands/booking';
+import {facilityCommand} from './commands/facility';
+import {keyCommand} from './commands/key';
+import {providerCommand} from './commands/provider';
 import {backupCommand} from './backup';
 import {printable} from './output';
 import {serveCommand} from './serve';
@@ -16,6 +20,10 @@ const program = new Command('doctor-companion')
 serveCommand(program);
 standInCommand(program);
 backupCommand(program);
+facilityCommand(program);
+keyCommand(program);
+providerCommand(program);
+auditCommand(program);
 bookingCommand(program);
 
 program.parseAsync().catch((error: Error) => {

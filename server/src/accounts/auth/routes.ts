@@ -9,6 +9,7 @@ import {
   signedInSchema,
   tokensSchema,
 } from '@doctor-companion/domain';
+import {normalizeIP} from '@fastify/rate-limit';
 import {sessionOf} from '../../http/access';
 import type {Api} from '../../http/api';
 import {loggable} from '../../http/errorReplies';
@@ -36,7 +37,8 @@ export function authRoutes(api: Api) {
         response: {200: signedInSchema},
       },
     },
-    request => signIn(services, request.body, request.ip),
+    // One IPv6 subscriber has a whole /64, which counts as one address.
+    request => signIn(services, request.body, normalizeIP(request.ip)),
   );
 
   api.post(
