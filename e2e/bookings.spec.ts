@@ -69,6 +69,7 @@ for (const large of [false, true]) {
     await button(page, 'Add private note').click();
     await inspect(page, 'booking-note');
     await button(page, 'Back').click();
+    await button(page, 'Back').click();
     await openBooking(page, 'Maria-Fernanda');
     await inspect(page, 'booking-affected');
     await button(page, 'Back').click();

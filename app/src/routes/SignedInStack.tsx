@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import ChangePasswordScreen from '../screens/Profile/ChangePasswordScreen';
 import DevicesScreen from '../screens/Profile/DevicesScreen';
+import PrivateNoteScreen from '../screens/BookingDetail/PrivateNoteScreen';
 import UnsentChangesScreen from '../screens/Unsent/UnsentChangesScreen';
 import type {SignedInParams} from './params';
 import Tabs from './Tabs';
@@ -15,6 +16,7 @@ export default function SignedInStack() {
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="PrivateNote" component={PrivateNoteScreen} />
       <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
     </Stack.Navigator>
   );

@@ -21,6 +21,7 @@ export type SignedInParams = {
   UnsentChanges: undefined;
 
   BookingDetail: {bookingId: string};
+  PrivateNote: {bookingId: string};
 
   Period: {periodId: string};
 

@@ -5,19 +5,19 @@ import {
   isUrgent,
 } from '@doctor-companion/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import AffectedLink from '../../components/Bookings/AffectedLink';
 import BookingRow from '../../components/Bookings/BookingRow';
 import DayCounters from '../../components/Bookings/DayCounters';
 import EmergencyBanner from '../../components/Bookings/EmergencyBanner';
+import {useBookingsInView} from '../../components/Bookings/useBookingsInView';
 import EmptyState from '../../components/common/EmptyState';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import {usePullToRefresh} from '../../components/common/usePullToRefresh';
 import {useNow} from '../../shared/hooks/useNow';
-import {selectBookings} from '../../shared/redux/bookings';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectFacilities, selectHomeZone} from '../../shared/redux/selectors';
 import {space} from '../../styles';
@@ -27,8 +27,7 @@ function TodayList() {
   const now = useNow();
   const zone = useAppSelector(selectHomeZone);
   const facilities = useAppSelector(selectFacilities);
-  // Deferred, so that a tap on the screen above is drawn first.
-  const all = useDeferredValue(useAppSelector(selectBookings));
+  const all = useBookingsInView();
   const bookings = useMemo(
     () => bookingsOnDays(all, facilities, TODAY, now),
     [all, facilities, now],

@@ -1,7 +1,7 @@
 import {UPCOMING, bookingsOnDays, groupByDate} from '@doctor-companion/domain';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {Filters} from '../../components/Bookings/UpcomingFilters';
-import {selectBookings} from '../../shared/redux/bookings';
+import {useBookingsInView} from '../../components/Bookings/useBookingsInView';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectFacilities} from '../../shared/redux/selectors';
 
@@ -10,8 +10,7 @@ export const NO_FILTERS: Filters = {status: null, facilityId: null};
 export function useUpcoming(now: number) {
   const [chosen, setFilters] = useState(NO_FILTERS);
   const facilities = useAppSelector(selectFacilities);
-  // Deferred, so that a tap on the screen above is drawn first.
-  const all = useDeferredValue(useAppSelector(selectBookings));
+  const all = useBookingsInView();
   const {status} = chosen;
   // The chosen facility may since have withdrawn.
   const facilityId =
