@@ -6,6 +6,7 @@ import {facilityCommand} from './commands/facility';
 import {keyCommand} from './commands/key';
 import {providerCommand} from './commands/provider';
 import {backupCommand} from './backup';
+import {demoCommand} from './demo';
 import {printable} from './output';
 import {serveCommand} from './serve';
 import {standInCommand} from './standIn';
@@ -18,6 +19,7 @@ const program = new Command('doctor-companion')
   .showHelpAfterError('(add --help for usage)');
 
 serveCommand(program);
+demoCommand(program);
 standInCommand(program);
 backupCommand(program);
 facilityCommand(program);
