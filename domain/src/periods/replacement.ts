@@ -20,7 +20,11 @@ export interface Impact<Kept extends Visit> {
 }
 
 export function spanOf(schedule: Schedule): Interval {
-  return spanOfDates(schedule.startDate, lastDateOf(schedule), schedule.timezone);
+  return spanOfDates(
+    schedule.startDate,
+    lastDateOf(schedule),
+    schedule.timezone,
+  );
 }
 
 /** Back-to-back windows, of one period or of several, count as one. */

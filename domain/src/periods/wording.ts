@@ -1,4 +1,10 @@
-import {formatDateRange, formatMoment, formatWeekday, timeAt, type Interval} from '../time';
+import {
+  formatDateRange,
+  formatMoment,
+  formatWeekday,
+  timeAt,
+  type Interval,
+} from '../time';
 import type {Clash} from './overlap';
 import {lastDateOf, type Hours, type Schedule} from './slots';
 
