@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../../styles';
 import Text from '../common/Text';
 
-export default function NoteText({label, text}: {label: string; text: string}) {
+function NoteText({label, text}: {label: string; text: string}) {
   const {t} = useTranslation();
   return (
     <View style={styles.note}>
@@ -14,6 +15,8 @@ export default function NoteText({label, text}: {label: string; text: string}) {
     </View>
   );
 }
+
+export default memo(NoteText);
 
 const styles = StyleSheet.create({
   note: {paddingHorizontal: space.xs},

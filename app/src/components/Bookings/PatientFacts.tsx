@@ -1,6 +1,6 @@
 import type {Booking} from '@doctor-companion/domain';
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import Button from '../common/Button';
@@ -32,21 +32,27 @@ function PhoneRow({number}: {number: string}) {
   );
 }
 
-export default function PatientFacts({booking}: {booking: Booking}) {
+interface Props {
+  name: string;
+  age: number;
+  sex: Booking['patientSex'];
+  phone: string;
+}
+
+function PatientFacts({name, age, sex, phone}: Props) {
   const {t} = useTranslation();
   return (
     <>
       <SectionStrip title={t('bookingDetail.patient')} />
-      <DetailRow label={t('bookingDetail.name')} value={booking.patientName} />
-      <DetailRow
-        label={t('bookingDetail.age')}
-        value={String(booking.patientAge)}
-      />
+      <DetailRow label={t('bookingDetail.name')} value={name} />
+      <DetailRow label={t('bookingDetail.age')} value={String(age)} />
       <DetailRow
         label={t('bookingDetail.sex')}
-        value={t(`booking.sex.${booking.patientSex}`)}
+        value={t(`booking.sex.${sex}`)}
       />
-      <PhoneRow number={booking.patientPhone} />
+      <PhoneRow number={phone} />
     </>
   );
 }
+
+export default memo(PatientFacts);

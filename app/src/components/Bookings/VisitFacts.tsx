@@ -6,29 +6,23 @@ import {
   type Booking,
   type Facility,
 } from '@doctor-companion/domain';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectZonesDiffer} from '../../shared/redux/bookings';
 import {useAppSelector} from '../../shared/redux/hooks';
 import DetailRow from '../common/DetailRow';
-import SectionStrip from '../common/SectionStrip';
-import BookingStatusChip from './BookingStatusChip';
 
-interface Props {
-  booking: Booking;
+interface Props extends Pick<Booking, 'startAt' | 'endAt' | 'visitType'> {
   facility: Facility;
 }
 
-export default function VisitFacts({booking, facility}: Props) {
+function VisitFacts({startAt, endAt, visitType, facility}: Props) {
   const {t} = useTranslation();
   const zonesDiffer = useAppSelector(selectZonesDiffer);
-  const {start, end} = intervalOf(booking);
+  const {start, end} = intervalOf({startAt, endAt});
   const {timezone} = facility;
   return (
     <>
-      <SectionStrip title={t('bookingDetail.visit')} />
-      <DetailRow label={t('bookingDetail.status')}>
-        <BookingStatusChip status={booking.status} />
-      </DetailRow>
       <DetailRow
         label={t('bookingDetail.date')}
         value={formatDate(dateAt(start, timezone), 'long')}
@@ -43,8 +37,10 @@ export default function VisitFacts({booking, facility}: Props) {
       <DetailRow label={t('bookingDetail.facility')} value={facility.name} />
       <DetailRow
         label={t('bookingDetail.visitType')}
-        value={t(`booking.visitType.${booking.visitType}`)}
+        value={t(`booking.visitType.${visitType}`)}
       />
     </>
   );
 }
+
+export default memo(VisitFacts);

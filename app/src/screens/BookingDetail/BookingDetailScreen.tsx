@@ -5,6 +5,7 @@ import {
   type Facility,
 } from '@doctor-companion/domain';
 import {useTranslation} from 'react-i18next';
+import BookingStatusChip from '../../components/Bookings/BookingStatusChip';
 import NoteText from '../../components/Bookings/NoteText';
 import PatientFacts from '../../components/Bookings/PatientFacts';
 import PrivateNote from '../../components/Bookings/PrivateNote';
@@ -13,6 +14,7 @@ import StatusActions from '../../components/Bookings/StatusActions';
 import StatusHistory from '../../components/Bookings/StatusHistory';
 import UpdatedBanner from '../../components/Bookings/UpdatedBanner';
 import VisitFacts from '../../components/Bookings/VisitFacts';
+import DetailRow from '../../components/common/DetailRow';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import SectionStrip from '../../components/common/SectionStrip';
@@ -37,8 +39,22 @@ function Details({booking, facility}: {booking: Booking; facility: Facility}) {
         {refused.map(action => (
           <RefusedAction key={action.id} booking={booking} action={action} />
         ))}
-        <VisitFacts booking={booking} facility={facility} />
-        <PatientFacts booking={booking} />
+        <SectionStrip title={t('bookingDetail.visit')} />
+        <DetailRow label={t('bookingDetail.status')}>
+          <BookingStatusChip status={booking.status} />
+        </DetailRow>
+        <VisitFacts
+          startAt={booking.startAt}
+          endAt={booking.endAt}
+          visitType={booking.visitType}
+          facility={facility}
+        />
+        <PatientFacts
+          name={booking.patientName}
+          age={booking.patientAge}
+          sex={booking.patientSex}
+          phone={booking.patientPhone}
+        />
         <SectionStrip title={t('bookingDetail.notes')} />
         <NoteText
           label={t('bookingDetail.patientNotes')}
