@@ -14,6 +14,7 @@ import {
   submitSignIn,
   test,
 } from './support/fixtures';
+import {affectedBooking} from './support/emergencies';
 
 test.describe('Signing in', () => {
   test('1. Forced password change', async ({page, server, clinic}) => {
@@ -59,7 +60,53 @@ test.describe('Availability', () => {
 });
 
 test.describe('Emergencies', () => {
-  // 7, 8
+  test('7. Emergency activation', async ({page, server, doctor}) => {
+    for (const hour of ['09', '12', '15']) {
+      const {id} = await server.booking(doctor, `2027-05-25T${hour}:00+03:00`);
+      await server.platform('POST', `/bookings/${id}/confirm`);
+    }
+    await server.booking(doctor, '2027-05-26T09:00+03:00');
+    await signIn(page, doctor);
+    await openTab(page, 'Profile');
+    await button(page, 'Emergency unavailability').click();
+    await page.getByLabel('End time').fill('23:59');
+    await page.getByRole('radio', {name: 'Illness'}).click();
+    await expect(shown(page, '3 bookings will be affected.')).toBeVisible();
+    await button(page, 'Confirm and activate').click();
+    await expect(
+      page.getByRole('heading', {name: 'Affected bookings'}),
+    ).toBeVisible();
+    await expect(
+      page.getByRole('button', {name: /^Open the booking/}),
+    ).toHaveCount(3);
+  });
+
+  test('8. Proposed time', async ({page, server, doctor}) => {
+    const booking = await affectedBooking(server, doctor);
+    await signIn(page, doctor);
+    await page.getByRole('button', {name: /^Affected bookings/}).click();
+    await button(page, 'Propose new time').click();
+    await page.getByRole('radio', {name: '09:20'}).click();
+
+    // The screen offers free slots only, so the first try is altered on its way.
+    const postData = {action: 'propose', startAt: '2027-05-26T20:00:00+03:00'};
+    await page.route('**/resolution', route => route.continue({postData}), {
+      times: 1,
+    });
+    await button(page, 'Propose Wed 26 May, 09:20').click();
+    await expect(
+      shown(page, 'This time is not a free approved slot.'),
+    ).toBeVisible();
+
+    await button(page, 'Propose Wed 26 May, 09:20').click();
+    await expect(shown(page, 'New time proposed')).toBeVisible();
+    expect(
+      await server.platform('GET', `/bookings/${booking.id}`),
+    ).toMatchObject({
+      resolution: 'reschedule_proposed',
+      proposedStartAt: '2027-05-26T06:20:00.000Z',
+    });
+  });
 });
 
 test.describe('Poor signal', () => {

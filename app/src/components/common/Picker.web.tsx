@@ -9,8 +9,8 @@ export default function Picker({
   onChange,
   disabled,
 }: PickerProps) {
-  // The browser reports a half-typed value as empty. It stays here until it is whole.
-  const [halfTyped, setHalfTyped] = useState(false);
+  // A half-typed value, such as the year 0020, stays here until it is whole.
+  const [halfTyped, setHalfTyped] = useState<string>();
   return (
     <input
       type={mode}
@@ -18,11 +18,12 @@ export default function Picker({
       disabled={disabled}
       min={mode === 'date' ? '2000-01-01' : undefined}
       max={mode === 'date' ? '2199-12-31' : undefined}
-      value={halfTyped ? '' : value}
-      onBlur={() => setHalfTyped(false)}
+      value={halfTyped ?? value}
+      onBlur={() => setHalfTyped(undefined)}
       onChange={({target}) => {
-        setHalfTyped(target.value === '');
-        if (target.value !== '') {
+        const whole = target.value !== '' && target.validity.valid;
+        setHalfTyped(whole ? undefined : target.value);
+        if (whole) {
           onChange(target.value);
         }
       }}

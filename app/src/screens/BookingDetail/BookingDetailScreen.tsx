@@ -18,6 +18,7 @@ import DetailRow from '../../components/common/DetailRow';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import SectionStrip from '../../components/common/SectionStrip';
+import ResolutionPanel from '../../components/Emergency/ResolutionPanel';
 import type {ScreenProps} from '../../routes/params';
 import {selectBooking, selectBookingActions} from '../../shared/redux/bookings';
 import {useAppSelector} from '../../shared/redux/hooks';
@@ -39,6 +40,12 @@ function Details({booking, facility}: {booking: Booking; facility: Facility}) {
         {refused.map(action => (
           <RefusedAction key={action.id} booking={booking} action={action} />
         ))}
+        {booking.affectedBy !== null && (
+          <>
+            <SectionStrip title={t('resolution.panel')} />
+            <ResolutionPanel booking={booking} timezone={facility.timezone} />
+          </>
+        )}
         <SectionStrip title={t('bookingDetail.visit')} />
         <DetailRow label={t('bookingDetail.status')}>
           <BookingStatusChip status={booking.status} />

@@ -6,6 +6,7 @@ import NewPasswordFields, {
   withRepeat,
 } from '../../components/Account/NewPasswordFields';
 import Button from '../../components/common/Button';
+import ConnectionNotice from '../../components/common/ConnectionNotice';
 import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
 import Page from '../../components/common/Page';
@@ -53,10 +54,8 @@ export default function ChangePasswordScreen({
             {...form.field('currentPassword')}
           />
           <NewPasswordFields ref={newPassword} form={form} />
-          <Notice kind="error" text={form.failure} />
-          <Notice
-            text={t(online ? 'password.change.lead' : 'common.needsConnection')}
-          />
+          <ConnectionNotice failure={form.failure} />
+          <Notice text={t('password.change.lead')} />
           <Button
             label={t('password.change.save')}
             busy={form.isSubmitting}

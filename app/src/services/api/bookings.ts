@@ -1,6 +1,8 @@
 import {
   bookingSchema,
+  slotSchema,
   toIso,
+  type ResolutionRequest,
   type Interval,
   type ProviderStatus,
 } from '@doctor-companion/domain';
@@ -23,3 +25,12 @@ export const setStatusRequest = (
 
 export const setNoteRequest = (id: string, note: string) =>
   post(`/bookings/${id}/note`, bookingSchema, {note});
+
+export const freeTimesRequest = (id: string, {start, end}: Interval) =>
+  list(`/bookings/${id}/slots`, slotSchema, {
+    from: toIso(start),
+    to: toIso(end),
+  });
+
+export const resolveRequest = (id: string, resolution: ResolutionRequest) =>
+  post(`/bookings/${id}/resolution`, bookingSchema, resolution);

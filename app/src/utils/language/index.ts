@@ -4,9 +4,17 @@ import accounts from './en/accounts.json';
 import availability from './en/availability.json';
 import bookings from './en/bookings.json';
 import common from './en/common.json';
+import emergency from './en/emergency.json';
 import inbox from './en/inbox.json';
 
-const en = {...common, ...accounts, ...availability, ...bookings, ...inbox};
+const en = {
+  ...common,
+  ...accounts,
+  ...availability,
+  ...bookings,
+  ...emergency,
+  ...inbox,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
