@@ -35,4 +35,3 @@ export async function openSite(server) {
     doctor: {...(await server.doctor(facility)), password: PASSWORD},
   };
 }
-

@@ -1,11 +1,12 @@
 import {sql} from 'kysely';
+import {unindexed} from '../db/unindexed';
 import {invalidField} from '../http/errors';
 import type {PlatformKey} from './keys';
 import type {Viewer} from './standing';
 
 /** For a table with `providerId` and `facilityId`: the rows that a doctor may see. */
 export function seenBy({providerId, facilityIds}: Viewer) {
-  return sql<boolean>`"providerId" = ${providerId} and "facilityId" in (${sql.join(facilityIds)})`;
+  return sql<boolean>`"providerId" = ${providerId} and ${unindexed('facilityId')} in (${sql.join(facilityIds)})`;
 }
 
 /** For a table with `facilityId`: the rows that a platform key reaches. */

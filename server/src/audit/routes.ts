@@ -33,6 +33,30 @@ function entriesReadBy(db: Db, facilityId: string) {
     .where('readerId', '=', facilityId);
 }
 
+/** Takes its order from the doctor's index, as a facility's entries are far more. */
+function entriesAbout(
+  db: Db,
+  providerId: string | undefined,
+  readerId: string | null,
+) {
+  const entries = db
+    .selectFrom('audit')
+    .selectAll()
+    .where(eb => eb.and({providerId}));
+  return readerId === null
+    ? entries
+    : entries.where(eb =>
+        eb.exists(
+          eb
+            .selectFrom('auditReaders')
+            .select('readerId')
+            .where('readerId', '=', readerId)
+            .whereRef('entryAt', '=', 'audit.at')
+            .whereRef('entryId', '=', 'audit.id'),
+        ),
+      );
+}
+
 export function auditRoutes(api: Api) {
   api.get(
     '/platform/audit',
@@ -47,12 +71,11 @@ export function auditRoutes(api: Api) {
       const {facilityId} = keyOf(request);
       const {providerId, ...page} = request.query;
       const source =
-        facilityId === null
-          ? api.db.selectFrom('audit').selectAll()
-          : entriesReadBy(api.db, facilityId);
-      const entries = api.db.selectFrom(source.as('entries')).selectAll();
+        facilityId !== null && !providerId
+          ? entriesReadBy(api.db, facilityId)
+          : entriesAbout(api.db, providerId, facilityId);
       return readPage(
-        providerId ? entries.where('providerId', '=', providerId) : entries,
+        api.db.selectFrom(source.as('entries')).selectAll(),
         {column: 'at', type: 'number', direction: 'desc'},
         page,
         toEntry,

@@ -8,12 +8,12 @@ import {
   type PlatformBooking,
   type PlatformBookingsQuery,
 } from '@doctor-companion/domain';
-import {sql} from 'kysely';
 import {reaches, type PlatformKey} from '../accounts/keys';
 import type {Viewer} from '../accounts/standing';
 import {readPage, toPage, type Order} from '../db/pages';
 import {precompiled} from '../db/precompiled';
 import type {Db} from '../db/tables';
+import {unindexed} from '../db/unindexed';
 import {found, notFound} from '../http/errors';
 import {toBooking, toPlatformBooking} from './rows';
 import type {BookingRow} from './tables';
@@ -23,12 +23,6 @@ const BY_START: Order<BookingRow> = {
   type: 'number',
   direction: 'asc',
 };
-
-/**
- * `facilityId` in a form that no index serves. SQLite might otherwise look for
- * one doctor's bookings by walking through a whole facility's.
- */
-const facilityUnindexed = sql<string>`"facilityId" || ''`;
 
 function rangeOf({from, to}: BookingsQuery): Interval {
   return {
@@ -83,7 +77,7 @@ export async function listBookings(
   }
   const visible = startingIn(db, query)
     .where('providerId', '=', providerId)
-    .where(facilityUnindexed, 'in', facilityIds);
+    .where(unindexed('facilityId'), 'in', facilityIds);
   return readPage(visible, BY_START, query, toBooking);
 }
 
@@ -105,7 +99,7 @@ export function listPlatformBookings(
     bookings = bookings.where('providerId', '=', providerId);
   }
   if (facilityId) {
-    const column = providerId ? facilityUnindexed : 'facilityId';
+    const column = providerId ? unindexed('facilityId') : 'facilityId';
     bookings = bookings.where(column, '=', facilityId);
   }
   if (resolution) {

@@ -1,5 +1,6 @@
 import {dateAt, endsEarlier} from '@doctor-companion/domain';
 import {readFacility} from '../accounts/facilities';
+import {unindexed} from '../db/unindexed';
 import type {ProviderWrite} from '../db/writes';
 import {markEnded, markRejected} from './outcomes';
 
@@ -16,8 +17,8 @@ export async function closePeriodsAtFacility(
     .selectFrom('periods')
     .selectAll()
     .where('providerId', '=', write.providerId)
-    .where('facilityId', '=', facilityId)
-    .where('status', 'in', ['pending', 'approved'])
+    .where(unindexed('facilityId'), '=', facilityId)
+    .where(unindexed('status'), 'in', ['pending', 'approved'])
     .execute();
   for (const row of rows) {
     if (row.status === 'pending') {

@@ -2,6 +2,7 @@ import type {Page, PageQuery, Period} from '@doctor-companion/domain';
 import type {Viewer} from '../accounts/standing';
 import {readPage} from '../db/pages';
 import type {Db} from '../db/tables';
+import {unindexed} from '../db/unindexed';
 import {found} from '../http/errors';
 import {toPeriod} from './rows';
 import type {PeriodRow} from './tables';
@@ -17,7 +18,7 @@ function selectOwn(db: Db, {providerId, facilityIds}: Viewer) {
     .selectFrom('periods')
     .selectAll()
     .where('providerId', '=', providerId)
-    .where('facilityId', 'in', facilityIds);
+    .where(unindexed('facilityId'), 'in', facilityIds);
 }
 
 export function listOwnPeriods(

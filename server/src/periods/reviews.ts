@@ -10,9 +10,11 @@ import {
   type PeriodReview,
   type ReviewQuery,
 } from '@doctor-companion/domain';
+import {sql} from 'kysely';
 import {reaches, type PlatformKey} from '../accounts/keys';
 import {readPage} from '../db/pages';
 import type {Db} from '../db/tables';
+import {unindexed} from '../db/unindexed';
 import {notFound} from '../http/errors';
 import {SOONEST_FIRST, readRow} from './queries';
 import {toPeriod} from './rows';
@@ -135,7 +137,17 @@ export async function listReviews(
   const facilityId = wanted ?? key.facilityId ?? undefined;
   const query = selectForReview(db)
     .where('status', '!=', 'draft')
-    .where(eb => eb.and({status, providerId, facilityId}));
+    .where(eb => {
+      const equals = (column: 'status' | 'facilityId', value?: string) =>
+        value
+          ? [eb(providerId ? unindexed(column) : sql.ref(column), '=', value)]
+          : [];
+      return eb.and([
+        eb.and({providerId}),
+        ...equals('status', status),
+        ...equals('facilityId', facilityId),
+      ]);
+    });
   const rows = await readPage(query, SOONEST_FIRST, page, row => row);
   const items: PeriodReview[] = [];
   for (const row of rows.items) {

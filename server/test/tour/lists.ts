@@ -18,7 +18,10 @@ const PLATFORM_LISTS: Record<string, Record<string, Filter>> = {
   periods: {
     all: () => ({}),
     pending: () => ({status: 'pending'}),
-    'pending, of a doctor': site => ({status: 'pending', providerId: site.doctor.id}),
+    'pending, of a doctor': site => ({
+      status: 'pending',
+      providerId: site.doctor.id,
+    }),
   },
   bookings: {
     all: () => ({}),
