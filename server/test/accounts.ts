@@ -18,9 +18,21 @@ export const PROFILE = {
 
 export const refusedAs = (status, code) => ({status, body: {code}});
 
+/** Every row of every table, as text. */
+export async function dumpOf(db) {
+  const rows = await Promise.all(
+    TABLES.map(name => db.selectFrom(name).selectAll().execute()),
+  );
+  return rows
+    .flat()
+    .map(row => JSON.stringify(row))
+    .sort()
+    .join('\n');
+}
+
 /** For each test: two facilities, and a signed-in doctor of the first. */
-export function accountsForEachTest(options) {
-  const server = serverForEachTest(options);
+export function accountsForEachTest() {
+  const server = serverForEachTest();
   const accounts = {
     server,
     signIn: (identifier, password = PASSWORD, remoteAddress = '192.0.2.1') =>
@@ -59,17 +71,7 @@ export function accountsForEachTest(options) {
       ),
     issue: async (...args) => expectOk(await accounts.tryToIssue(...args)),
 
-    /** Every row of every table, as text. */
-    async dump() {
-      const rows = await Promise.all(
-        TABLES.map(name => server.db.selectFrom(name).selectAll().execute()),
-      );
-      return rows
-        .flat()
-        .map(row => JSON.stringify(row))
-        .sort()
-        .join('\n');
-    },
+    dump: () => dumpOf(server.db),
 
     /** Runs a request, and checks that it wrote nothing. */
     async refused(request) {

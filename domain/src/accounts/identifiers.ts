@@ -7,8 +7,9 @@ import {refusal, text, toAsciiDigits} from '../wire';
  * digits make no difference.
  */
 export function normalizeIdentifier(typed: string): string {
-  const visible = typed.normalize('NFKC').replace(/\p{Cf}/gu, '');
-  return toAsciiDigits(visible).trim().toLowerCase();
+  const visible = typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
+  // Some accents compose with a small letter only.
+  return toAsciiDigits(visible).trim().toLowerCase().normalize('NFC');
 }
 
 /** Never an e-mail address or an id, so one string names at most one account. */
