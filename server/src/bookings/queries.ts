@@ -103,7 +103,8 @@ export function listPlatformBookings(
     bookings = bookings.where(column, '=', facilityId);
   }
   if (resolution) {
-    bookings = bookings.where('resolution', '=', resolution);
+    const column = providerId ? unindexed('resolution') : 'resolution';
+    bookings = bookings.where(column, '=', resolution);
   }
   return readPage(bookings, BY_START, query, toPlatformBooking);
 }

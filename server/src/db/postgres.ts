@@ -1,4 +1,4 @@
-import {Kysely, PostgresDialect, sql} from 'kysely';
+import {CompiledQuery, Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 import type {Database} from './database';
 import type {Tables} from './tables';
@@ -18,7 +18,18 @@ export function openPostgres(
   // An unheard `error` event would end the process when the database restarts.
   pool.on('connect', client => client.on('error', report));
   pool.on('error', report);
-  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool,
+      // The default assumes spinning disks, and so prefers filtering a whole
+      // status in stored order to reading the index that fits the query.
+      async onCreateConnection(connection) {
+        await connection.executeQuery(
+          CompiledQuery.raw('set random_page_cost = 1.1'),
+        );
+      },
+    }),
+  });
 
   let listener: pg.Client | undefined;
   let reconnect: NodeJS.Timeout | undefined;

@@ -27,6 +27,7 @@ const PLATFORM_LISTS: Record<string, Record<string, Filter>> = {
     all: () => ({}),
     'from today': site => ({from: `${site.today}T00:00:00Z`}),
     affected: () => ({affected: true}),
+    'to decide': () => ({resolution: 'cancel_requested'}),
     'of a doctor': site => ({providerId: site.doctor.id}),
   },
   threads: {all: () => ({})},

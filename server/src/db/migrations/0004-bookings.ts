@@ -29,6 +29,10 @@ create index affected_by_facility on bookings ("facilityId", "startAt", id)
   where "affectedBy" is not null;
 create index affected_by_start on bookings ("startAt", id)
   where "affectedBy" is not null;
+create index affected_by_resolution on bookings (resolution, "startAt", id)
+  where "affectedBy" is not null;
+create index affected_to_decide on bookings ("facilityId", resolution, "startAt", id)
+  where "affectedBy" is not null;
 create index proposals_by_provider on bookings ("providerId", "proposedStartAt")
   where "proposedStartAt" is not null;
 
