@@ -40,7 +40,7 @@ export function asAuthor({fullName}: {fullName: string}): Author {
 /** The author of what is done before anyone has proved who they are. */
 export const VISITOR: Author = {by: 'Not signed in', byRole: 'provider'};
 
-/** About 70 bits, without the characters that are misread when copied by hand. */
+/** About 66 bits, without the characters that are misread when copied by hand. */
 export async function newTemporaryPassword() {
   const group = () =>
     randomText('abcdefghjkmnpqrstuvwxyz', 3) + randomText('23456789', 1);

@@ -19,6 +19,12 @@ describe('lifetimes', () => {
     expectOk(await me(await renew(accounts.doctor)));
   });
 
+  test('a password does not expire', async () => {
+    server.clock.advance(3650 * DAY_MS);
+    const signedIn = expectOk(await accounts.signIn(accounts.doctor.username));
+    expect(signedIn.mustChangePassword).toBe(false);
+  });
+
   test('a session ends after 7 idle days', async () => {
     server.clock.advance(7 * DAY_MS - 1);
     const pair = await renew(accounts.doctor);
