@@ -3,6 +3,11 @@ import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import AffectedBookingsScreen from '../screens/Emergency/AffectedBookingsScreen';
 import EmergencyScreen from '../screens/Emergency/EmergencyScreen';
 import ProposeTimeScreen from '../screens/Emergency/ProposeTimeScreen';
+import MessagesScreen from '../screens/Messages/MessagesScreen';
+import NewThreadScreen from '../screens/Messages/NewThreadScreen';
+import ThreadScreen from '../screens/Messages/ThreadScreen';
+import FeedbackScreen from '../screens/Feedback/FeedbackScreen';
+import NewFeedbackScreen from '../screens/Feedback/NewFeedbackScreen';
 import ChangePasswordScreen from '../screens/Profile/ChangePasswordScreen';
 import DevicesScreen from '../screens/Profile/DevicesScreen';
 import PrivateNoteScreen from '../screens/BookingDetail/PrivateNoteScreen';
@@ -23,6 +28,11 @@ export default function SignedInStack() {
         component={AffectedBookingsScreen}
       />
       <Stack.Screen name="ProposeTime" component={ProposeTimeScreen} />
+      <Stack.Screen name="Messages" component={MessagesScreen} />
+      <Stack.Screen name="NewThread" component={NewThreadScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="NewFeedback" component={NewFeedbackScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="PrivateNote" component={PrivateNoteScreen} />

@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {usePush} from '../components/Notifications/usePush';
 import AvailabilityScreen from '../screens/Availability/AvailabilityScreen';
 import NotificationsScreen from '../screens/Notifications/NotificationsScreen';
 import ProfileScreen from '../screens/Profile/ProfileScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export default function Tabs() {
+  usePush();
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -32,6 +32,7 @@ export type SignedInParams = {
   NewThread: undefined;
   Thread: {threadId: string};
   Feedback: undefined;
+  NewFeedback: undefined;
 
   ChangePassword: undefined;
   Devices: undefined;

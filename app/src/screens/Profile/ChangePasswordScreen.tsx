@@ -6,16 +6,16 @@ import NewPasswordFields, {
   withRepeat,
 } from '../../components/Account/NewPasswordFields';
 import Button from '../../components/common/Button';
-import ConnectionNotice from '../../components/common/ConnectionNotice';
 import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
+import SendButton from '../../components/common/SendButton';
 import TextField from '../../components/common/TextField';
 import type {ScreenProps} from '../../routes/params';
 import {useForm} from '../../shared/hooks/useForm';
-import {useAppSelector} from '../../shared/redux/hooks';
-import {selectOnline} from '../../shared/redux/selectors';
+import {useAppDispatch} from '../../shared/redux/hooks';
+import {registerForPush} from '../../shared/redux/inbox';
 import {useSession} from '../../shared/session/context';
 
 const schema = withRepeat(changePasswordSchema);
@@ -24,8 +24,8 @@ export default function ChangePasswordScreen({
   navigation,
 }: ScreenProps<'ChangePassword'>) {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const session = useSession();
-  const online = useAppSelector(selectOnline);
   const newPassword = useRef<TextInput>(null);
   const [changed, setChanged] = useState(false);
   const form = useForm({
@@ -34,6 +34,8 @@ export default function ChangePasswordScreen({
     async onSubmit(values) {
       await session.changePassword(changePasswordSchema.parse(values));
       setChanged(true);
+      // The device token went with the session that the change replaced.
+      dispatch(registerForPush());
     },
   });
 
@@ -54,14 +56,8 @@ export default function ChangePasswordScreen({
             {...form.field('currentPassword')}
           />
           <NewPasswordFields ref={newPassword} form={form} />
-          <ConnectionNotice failure={form.failure} />
           <Notice text={t('password.change.lead')} />
-          <Button
-            label={t('password.change.save')}
-            busy={form.isSubmitting}
-            disabled={!online}
-            onPress={form.submitForm}
-          />
+          <SendButton label={t('password.change.save')} form={form} />
         </Page>
       )}
     </Screen>

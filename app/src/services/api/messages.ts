@@ -1,4 +1,8 @@
-import {messageSchema, threadSchema} from '@doctor-companion/domain';
+import {
+  messageSchema,
+  threadSchema,
+  type NewThread,
+} from '@doctor-companion/domain';
 import {list, post} from './requests';
 
 export const threadsRequest = () => list('/threads', threadSchema);
@@ -8,3 +12,9 @@ export const messagesRequest = (threadId: string, cursor?: string) =>
 
 export const sendMessageRequest = (threadId: string, text: string) =>
   post(`/threads/${threadId}/messages`, messageSchema, {text});
+
+export const startThreadRequest = (fields: NewThread) =>
+  post('/threads', threadSchema, fields);
+
+export const readThreadRequest = (id: string) =>
+  post(`/threads/${id}/read`, threadSchema);

@@ -6,6 +6,8 @@ interface StatusState {
   /** When the cache was last known to match the server. */
   syncedAt: number | null;
   syncFailed: boolean;
+  pushDenied: boolean;
+  pushBannerDismissed: boolean;
   /** The persisted parts that cannot be read or written just now. */
   failingStorage: Record<string, boolean>;
 }
@@ -14,6 +16,8 @@ const initialState: StatusState = {
   online: true,
   syncedAt: null,
   syncFailed: false,
+  pushDenied: false,
+  pushBannerDismissed: false,
   failingStorage: {},
 };
 
@@ -31,6 +35,12 @@ export const statusSlice = createSlice({
     syncFailed(status) {
       status.syncFailed = true;
     },
+    pushPermissionFound(status, {payload: permitted}: PayloadAction<boolean>) {
+      status.pushDenied = !permitted;
+    },
+    pushBannerDismissed(status) {
+      status.pushBannerDismissed = true;
+    },
     storageChecked(
       status,
       {payload}: PayloadAction<{part: string; failing: boolean}>,
@@ -40,5 +50,11 @@ export const statusSlice = createSlice({
   },
 });
 
-export const {reachabilityFound, synced, syncFailed, storageChecked} =
-  statusSlice.actions;
+export const {
+  reachabilityFound,
+  synced,
+  syncFailed,
+  pushPermissionFound,
+  pushBannerDismissed,
+  storageChecked,
+} = statusSlice.actions;

@@ -27,6 +27,7 @@ function persistedReducer(
     // Apart from the cache, which would otherwise be rewritten at every poll.
     status: storage.persist('status', statusSlice.reducer, onHealth, [
       'syncedAt',
+      'pushBannerDismissed',
     ]),
   });
 }

@@ -5,15 +5,11 @@ import type {Device} from '../../services/device';
 import {ApiClient} from '../../services/http/ApiClient';
 import {refusalOf} from '../../services/http/failure';
 import type {ApiRequest, Transport} from '../../services/http/transport';
+import {bestEffort} from '../../utils/bestEffort';
 import {ProviderStorage} from '../redux/persistence';
 import {openProviderStore, type ProviderStore} from '../redux/store';
 import {PasswordChange} from './PasswordChange';
-import {
-  SavedSession,
-  bestEffort,
-  type Credentials,
-  type LastUser,
-} from './savedSession';
+import {SavedSession, type Credentials, type LastUser} from './savedSession';
 
 export type SessionState =
   | {phase: 'starting'}

@@ -1,6 +1,7 @@
 import {tokensSchema} from '@doctor-companion/domain';
 import {z} from 'zod';
 import type {Device} from '../../services/device';
+import {bestEffort} from '../../utils/bestEffort';
 
 const LAST_USER = 'lastUser';
 
@@ -20,13 +21,6 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 /** What the phone has to say at start-up. `unreadable` must lead to no deleting. */
 type Saved =
   {lastUser: LastUser | null; credentials: Credentials | null} | 'unreadable';
-
-/** For steps that a session can do without: it carries on from memory. */
-export async function bestEffort<Result>(
-  step: Promise<Result>,
-): Promise<Result | undefined> {
-  return step.catch(() => undefined);
-}
 
 /**
  * A session across restarts: its tokens in the keychain, and whose it is in
