@@ -128,7 +128,21 @@ test.describe('Poor signal', () => {
 });
 
 test.describe('Feedback', () => {
-  // 10
+  test('10. Complaint', async ({page, doctor}) => {
+    await signIn(page, doctor);
+    await openTab(page, 'Profile');
+    await button(page, 'Feedback').click();
+    await expect(
+      shown(page, 'No complaints or suggestions yet.'),
+    ).toBeVisible();
+    await button(page, 'New feedback').click();
+    await page.getByRole('radio', {name: 'Complaint'}).click();
+    await page.getByLabel('Subject').fill('Room 4 is too cold');
+    await page.getByLabel('Details').fill('It has been so all week.');
+    await button(page, 'Submit').click();
+    await expect(shown(page, /^Submitted$/)).toBeVisible();
+    await expect(shown(page, 'Room 4 is too cold')).toBeVisible();
+  });
 });
 
 test.describe('Changes elsewhere', () => {

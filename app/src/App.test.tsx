@@ -36,10 +36,12 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test("the phone's own modules take a doctor from Sign-in through every tab to an arrival", async () => {
+test("the phone's own modules take a doctor from Sign-in through every tab and a push to an arrival", async () => {
   const doctor = await server.doctor(await server.facility());
   const booking = await server.booking(doctor, '2027-05-24T09:00+03:00');
   const App = require('./App').default;
+  const {pushChannel} = require('./services/push');
+  pushChannel.permitted = false;
   render(<App />);
 
   fireEvent.changeText(
@@ -66,7 +68,21 @@ test("the phone's own modules take a doctor from Sign-in through every tab to an
     expect.objectContaining({accessible: 'this device only'}),
   );
 
-  await press('button', /Omar Sample/);
+  await press('tab', /Notifications/);
+  await screen.findByText(/^Notifications are turned off/);
+  await screen.findByText('New booking', {}, PATIENCE);
+  await press('button', 'Dismiss');
+  await waitFor(() =>
+    expect(screen.queryByText(/^Notifications are turned off/)).toBeNull(),
+  );
+
+  const [notification] = (await doctor.api('GET', '/notifications')).items;
+  pushChannel.emit('open', notification);
+  await waitFor(
+    async () =>
+      expect((await doctor.api('GET', '/notifications')).unreadCount).toBe(0),
+    PATIENCE,
+  );
   Linking.openURL.mockResolvedValue(undefined);
   await press(/button|link/, /555 0142/);
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550142');
