@@ -1,4 +1,5 @@
 import {
+  MINUTES_A_DAY,
   MINUTE_MS,
   dateOfDayNumber,
   dayNumberOf,
@@ -10,8 +11,6 @@ import {clashingWeekdays, type Clash} from './overlap';
 import type {PeriodFields} from './records';
 import {lastDayOf, type Schedule} from './slots';
 import {checkPeriod, type PeriodContext} from './validation';
-
-const MINUTES_A_DAY = 24 * 60;
 
 /** One tap's way out of every clash. */
 export interface Fix {

@@ -21,6 +21,10 @@ export function fieldsOf(period: PeriodFields): PeriodFields {
   };
 }
 
+export function sameFields(a: PeriodFields, b: PeriodFields): boolean {
+  return JSON.stringify(fieldsOf(a)) === JSON.stringify(fieldsOf(b));
+}
+
 function startingOn(period: PeriodFields, startDate: string): PeriodFields {
   const days = countDays(period.startDate, period.endDate);
   return {

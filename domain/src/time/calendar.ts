@@ -7,6 +7,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_A_DAY = DAY_MS / MINUTE_MS;
 
 /** Days since 1970-01-01. */
 export function dayNumberOf(date: string): number {
@@ -25,6 +26,8 @@ export function addDays(date: string, days: number): string {
 export function countDays(firstDate: string, lastDate: string): number {
   return dayNumberOf(lastDate) - dayNumberOf(firstDate) + 1;
 }
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** 1 is Monday, 7 is Sunday. */
 export function weekdayOfDayNumber(dayNumber: number): number {
@@ -51,4 +54,10 @@ export function toIso(instant: number): string {
 
 export function toIsoOrNull(instant: number | null): string | null {
   return instant === null ? null : toIso(instant);
+}
+
+/** The first date of the month that lies `months` after this date's. */
+export function firstOfMonth(date: string, months = 0): string {
+  const month = Number(date.slice(5, 7)) - 1 + months;
+  return toIso(Date.UTC(Number(date.slice(0, 4)), month)).slice(0, 10);
 }

@@ -47,8 +47,8 @@ export const queueSlice = createSlice({
   initialState,
   reducers: {
     enqueued: {
-      prepare: (change: Change) => ({
-        payload: {...change, id: nanoid(), queuedAt: now()},
+      prepare: (change: Change, id: string = nanoid()) => ({
+        payload: {...change, id, queuedAt: now()},
       }),
       reducer(queue, {payload}: PayloadAction<QueuedAction>) {
         queue.actions.push(payload);
