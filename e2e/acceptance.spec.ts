@@ -14,6 +14,14 @@ import {
   submitSignIn,
   test,
 } from './support/fixtures';
+import {
+  addPeriod,
+  fillMondaysOfJune,
+  openAvailability,
+  periodCard,
+  periodsOnServer,
+  submit,
+} from './support/periods';
 import {affectedBooking} from './support/emergencies';
 
 test.describe('Signing in', () => {
@@ -55,9 +63,56 @@ test.describe('The day', () => {
   });
 });
 
-test.describe('Availability', () => {
-  // 4, 5, 6
-});
+for (const timezoneId of ['Asia/Riyadh', 'Pacific/Pago_Pago']) {
+  test.describe(`Availability, on a phone in ${timezoneId}`, () => {
+    test.use({timezoneId});
+
+    test('4. Period overlap', async ({page, server, doctor}) => {
+      await addPeriod(server, doctor, 'approved');
+      await openAvailability(page, doctor);
+      await button(page, 'New period').click();
+      await fillMondaysOfJune(page, '11:00', '14:00');
+      await submit(page);
+      await expect(page.getByRole('alert')).toHaveText(
+        'Overlaps your approved period at Harbor Clinic: Mon 09:00–12:00, 1–30 Jun 2027.',
+      );
+      await expect(page.getByRole('alert')).toBeInViewport();
+      expect(await periodsOnServer(doctor)).toHaveLength(1);
+    });
+
+    test('5. Valid submission', async ({page, server, doctor}) => {
+      const id = await addPeriod(server, doctor, 'draft');
+      await openAvailability(page, doctor);
+      await periodCard(page, 'Draft').click();
+      await button(page, 'Edit').click();
+      await submit(page);
+      await expect(periodCard(page, 'Pending')).toContainText('1–30 Jun 2027');
+
+      await server.platform('POST', `/periods/${id}/approve`);
+      await expect(periodCard(page, 'Approved')).toContainText('09:00–12:00');
+      expect((await doctor.api('GET', '/notifications')).items).toMatchObject([
+        {kind: 'period_decided', refId: id},
+      ]);
+      await expect(
+        page.getByRole('tab', {name: 'Notifications, 1 unread'}),
+      ).toBeVisible();
+    });
+
+    test('6. Rejection', async ({page, server, doctor, cli}) => {
+      const id = await addPeriod(server, doctor, 'pending');
+      await openAvailability(page, doctor);
+      await cli(
+        'period',
+        'reject',
+        id,
+        '--reason',
+        'No room is free on Mondays.',
+      );
+      await expect(periodCard(page, 'Rejected')).toBeVisible();
+      await expect(shown(page, 'No room is free on Mondays.')).toBeVisible();
+    });
+  });
+}
 
 test.describe('Emergencies', () => {
   test('7. Emergency activation', async ({page, server, doctor}) => {

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import WeekScreen from '../screens/Availability/WeekScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import AffectedBookingsScreen from '../screens/Emergency/AffectedBookingsScreen';
 import EmergencyScreen from '../screens/Emergency/EmergencyScreen';
@@ -8,6 +9,8 @@ import NewThreadScreen from '../screens/Messages/NewThreadScreen';
 import ThreadScreen from '../screens/Messages/ThreadScreen';
 import FeedbackScreen from '../screens/Feedback/FeedbackScreen';
 import NewFeedbackScreen from '../screens/Feedback/NewFeedbackScreen';
+import PeriodScreen from '../screens/Period/PeriodScreen';
+import PeriodEditorScreen from '../screens/PeriodEditor/PeriodEditorScreen';
 import ChangePasswordScreen from '../screens/Profile/ChangePasswordScreen';
 import DevicesScreen from '../screens/Profile/DevicesScreen';
 import PrivateNoteScreen from '../screens/BookingDetail/PrivateNoteScreen';
@@ -22,6 +25,9 @@ export default function SignedInStack() {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="Period" component={PeriodScreen} />
+      <Stack.Screen name="PeriodEditor" component={PeriodEditorScreen} />
+      <Stack.Screen name="Week" component={WeekScreen} />
       <Stack.Screen name="Emergency" component={EmergencyScreen} />
       <Stack.Screen
         name="AffectedBookings"

@@ -24,6 +24,8 @@ export type SignedInParams = {
   PrivateNote: {bookingId: string};
 
   Period: {periodId: string};
+  PeriodEditor: undefined;
+  Week: undefined;
 
   Emergency: undefined;
   AffectedBookings: undefined;

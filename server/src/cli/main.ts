@@ -4,6 +4,7 @@ import {auditCommand} from './commands/audit';
 import {bookingCommand} from './commands/booking';
 import {facilityCommand} from './commands/facility';
 import {keyCommand} from './commands/key';
+import {periodCommand} from './commands/period';
 import {providerCommand} from './commands/provider';
 import {backupCommand} from './backup';
 import {demoCommand} from './demo';
@@ -26,6 +27,7 @@ facilityCommand(program);
 keyCommand(program);
 providerCommand(program);
 auditCommand(program);
+periodCommand(program);
 bookingCommand(program);
 
 program.parseAsync().catch((error: Error) => {

@@ -1,4 +1,9 @@
-import {formatDate, formatHours, lastDateOf, runningOut} from '@doctor-companion/domain';
+import {
+  formatDate,
+  formatHours,
+  lastDateOf,
+  runningOut,
+} from '@doctor-companion/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {editDiscarded} from '../../shared/redux/editor';
@@ -21,19 +26,49 @@ export default function AvailabilityNotices({now}: {now: number}) {
   return (
     <>
       {unsaved && (
-        <Notice kind="warning" icon="pencil-outline" quiet text={t('availability.unsaved', {hours: formatHours(unsaved.fields)})}>
+        <Notice
+          kind="warning"
+          icon="pencil-outline"
+          quiet
+          text={t('availability.unsaved', {
+            hours: formatHours(unsaved.fields),
+          })}>
           <ButtonRow>
-            <Button compact label={t('availability.continue')} onPress={() => navigation.navigate('PeriodEditor')} />
-            <Button compact mode="outlined" label={t('availability.discard')} onPress={() => dispatch(editDiscarded())} />
+            <Button
+              compact
+              label={t('availability.continue')}
+              onPress={() => navigation.navigate('PeriodEditor')}
+            />
+            <Button
+              compact
+              mode="outlined"
+              label={t('availability.discard')}
+              onPress={() => dispatch(editDiscarded())}
+            />
           </ButtonRow>
         </Notice>
       )}
       {runningOut(periods, now).map(({period, followedByPending}) => {
         const date = formatDate(lastDateOf(period), 'short');
         return (
-          <Notice key={period.id} kind="warning" icon="timer-sand"
-            text={t(followedByPending ? 'availability.runsOutPending' : 'availability.runsOut', {facility: period.facilityName, date})}>
-            {!followedByPending && <Button compact mode="outlined" label={t('period.repeat', {date})} onPress={() => editor.repeat(period)} />}
+          <Notice
+            key={period.id}
+            kind="warning"
+            icon="timer-sand"
+            text={t(
+              followedByPending
+                ? 'availability.runsOutPending'
+                : 'availability.runsOut',
+              {facility: period.facilityName, date},
+            )}>
+            {!followedByPending && (
+              <Button
+                compact
+                mode="outlined"
+                label={t('period.repeat', {date})}
+                onPress={() => editor.repeat(period)}
+              />
+            )}
           </Notice>
         );
       })}

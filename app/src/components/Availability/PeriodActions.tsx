@@ -1,4 +1,10 @@
-import {formatDate, isOver, lastDateOf, pendingReplacementOf, type ZonedPeriod} from '@doctor-companion/domain';
+import {
+  formatDate,
+  isOver,
+  lastDateOf,
+  pendingReplacementOf,
+  type ZonedPeriod,
+} from '@doctor-companion/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {withdrawPeriodRequest} from '../../services/api/periods';
@@ -30,9 +36,16 @@ export default function PeriodActions({period}: {period: ZonedPeriod}) {
   const {status} = period;
 
   async function withdraw() {
-    const sure = await confirm({title: t('period.withdrawTitle'), message: t('period.withdrawMessage'), confirm: t('period.withdraw'), danger: true});
+    const sure = await confirm({
+      title: t('period.withdrawTitle'),
+      message: t('period.withdrawMessage'),
+      confirm: t('period.withdraw'),
+      danger: true,
+    });
     if (sure) {
-      await withdrawal.run(() => dispatch(requestRecord('periods', withdrawPeriodRequest(period.id))));
+      await withdrawal.run(() =>
+        dispatch(requestRecord('periods', withdrawPeriodRequest(period.id))),
+      );
     }
   }
 
@@ -41,19 +54,55 @@ export default function PeriodActions({period}: {period: ZonedPeriod}) {
       <Notice kind="error" text={withdrawal.failure ?? deletion.failure} />
       {status === 'draft' && (
         <>
-          <Button label={t('period.edit')} onPress={() => editor.edit(period)} />
-          <Button danger mode="outlined" label={t('period.delete')} busy={deletion.busy} disabled={!online} onPress={deletion.start} />
+          <Button
+            label={t('period.edit')}
+            onPress={() => editor.edit(period)}
+          />
+          <Button
+            danger
+            mode="outlined"
+            label={t('period.delete')}
+            busy={deletion.busy}
+            disabled={!online}
+            onPress={deletion.start}
+          />
         </>
       )}
-      {status === 'pending' && <Button danger mode="outlined" label={t('period.withdraw')} busy={withdrawal.busy} disabled={!online} onPress={withdraw} />}
-      {(status === 'draft' || status === 'pending') && !online && <Text variant="meta" centered>{t('common.needsConnection')}</Text>}
+      {status === 'pending' && (
+        <Button
+          danger
+          mode="outlined"
+          label={t('period.withdraw')}
+          busy={withdrawal.busy}
+          disabled={!online}
+          onPress={withdraw}
+        />
+      )}
+      {(status === 'draft' || status === 'pending') && !online && (
+        <Text variant="meta" centered>
+          {t('common.needsConnection')}
+        </Text>
+      )}
       {status === 'approved' && (
-        <Button label={t('period.repeat', {date: formatDate(lastDateOf(period), 'short')})} onPress={() => editor.repeat(period)} />
+        <Button
+          label={t('period.repeat', {
+            date: formatDate(lastDateOf(period), 'short'),
+          })}
+          onPress={() => editor.repeat(period)}
+        />
       )}
-      {status === 'approved' && !isOver(period, now) && !pendingReplacementOf(period.id, periods) && (
-        <Button mode="outlined" label={t('period.change')} onPress={() => editor.requestChange(period)} />
+      {status === 'approved' &&
+        !isOver(period, now) &&
+        !pendingReplacementOf(period.id, periods) && (
+          <Button
+            mode="outlined"
+            label={t('period.change')}
+            onPress={() => editor.requestChange(period)}
+          />
+        )}
+      {(status === 'rejected' || status === 'withdrawn') && (
+        <Button label={t('period.copy')} onPress={() => editor.copy(period)} />
       )}
-      {(status === 'rejected' || status === 'withdrawn') && <Button label={t('period.copy')} onPress={() => editor.copy(period)} />}
     </>
   );
 }

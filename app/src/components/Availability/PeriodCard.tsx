@@ -1,4 +1,13 @@
-import {WEEKDAYS, formatDate, formatDatesOf, formatHours, formatWeekday, formatWindow, type Hours, type PeriodStatus} from '@doctor-companion/domain';
+import {
+  WEEKDAYS,
+  formatDate,
+  formatDatesOf,
+  formatHours,
+  formatWeekday,
+  formatWindow,
+  type Hours,
+  type PeriodStatus,
+} from '@doctor-companion/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,7 +19,11 @@ import Touchable from '../common/Touchable';
 import PeriodStatusChip from './PeriodStatusChip';
 
 interface Props {
-  period: Hours & {facilityName: string; status: PeriodStatus; replacesId?: string | null};
+  period: Hours & {
+    facilityName: string;
+    status: PeriodStatus;
+    replacesId?: string | null;
+  };
   onPress(): void;
   /** Below the card's own button, so it may hold others. */
   children?: ReactNode;
@@ -26,7 +39,9 @@ export default function PeriodCard({period, onPress, children}: Props) {
         onPress={onPress}
         style={styles.facts}>
         <View style={[styles.row, styles.head]}>
-          <Text variant="value" style={styles.name}>{facilityName}</Text>
+          <Text variant="value" style={styles.name}>
+            {facilityName}
+          </Text>
           <PeriodStatusChip status={status} />
         </View>
         <View style={styles.row}>
@@ -38,15 +53,26 @@ export default function PeriodCard({period, onPress, children}: Props) {
             const works = period.weekdays.includes(weekday);
             return (
               <View key={weekday} style={[styles.dot, works && styles.works]}>
-                <Text variant="caption" color={works ? colors.onPrimary : undefined}>
+                <Text
+                  variant="caption"
+                  color={works ? colors.onPrimary : undefined}>
                   {formatWeekday(weekday, 'short').charAt(0)}
                 </Text>
               </View>
             );
           })}
         </View>
-        {period.replacesId && status !== 'approved' ? <IconLine icon="swap-horizontal" text={t('availability.isChange')} /> : null}
-        {endedFrom ? <IconLine icon="calendar-end" text={t('availability.endedFrom', {date: formatDate(endedFrom, 'withYear')})} /> : null}
+        {period.replacesId && status !== 'approved' ? (
+          <IconLine icon="swap-horizontal" text={t('availability.isChange')} />
+        ) : null}
+        {endedFrom ? (
+          <IconLine
+            icon="calendar-end"
+            text={t('availability.endedFrom', {
+              date: formatDate(endedFrom, 'withYear'),
+            })}
+          />
+        ) : null}
       </Touchable>
       {children}
     </Card>
@@ -55,10 +81,22 @@ export default function PeriodCard({period, onPress, children}: Props) {
 
 const styles = StyleSheet.create({
   facts: {gap: space.xs, alignItems: 'stretch'},
-  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
   head: {justifyContent: 'space-between'},
   name: {flexShrink: 1},
   week: {columnGap: space.xs, rowGap: space.xs, marginTop: space.xs},
-  dot: {minWidth: 26, minHeight: 26, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.inset},
+  dot: {
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.inset,
+  },
   works: {backgroundColor: colors.primary},
 });

@@ -1,4 +1,11 @@
-import {countBookedSlots, formatDatesOf, formatWeekdays, formatWindow, summaryOf, type ZonedPeriod} from '@doctor-companion/domain';
+import {
+  countBookedSlots,
+  formatDatesOf,
+  formatWeekdays,
+  formatWindow,
+  summaryOf,
+  type ZonedPeriod,
+} from '@doctor-companion/domain';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import DetailRow from '../common/DetailRow';
@@ -9,11 +16,19 @@ import {useBookingsDuring} from './useBookingsDuring';
 function BookedSlots({period, slots}: {period: ZonedPeriod; slots: string}) {
   const {t} = useTranslation();
   const {bookings, state} = useBookingsDuring(period);
-  const count = useMemo(() => countBookedSlots(period, bookings), [period, bookings]);
+  const count = useMemo(
+    () => countBookedSlots(period, bookings),
+    [period, bookings],
+  );
   return (
     <>
-      <DetailRow label={t('period.slots')} value={state === 'loading' ? slots : t('period.booked', {slots, count})} />
-      {state === 'failed' && <IconLine icon="cloud-off-outline" text={t('period.bookingsUnknown')} />}
+      <DetailRow
+        label={t('period.slots')}
+        value={state === 'loading' ? slots : t('period.booked', {slots, count})}
+      />
+      {state === 'failed' && (
+        <IconLine icon="cloud-off-outline" text={t('period.bookingsUnknown')} />
+      )}
     </>
   );
 }
@@ -21,14 +36,26 @@ function BookedSlots({period, slots}: {period: ZonedPeriod; slots: string}) {
 export default function PeriodFacts({period}: {period: ZonedPeriod}) {
   const {t} = useTranslation();
   const summary = summaryOf(period);
-  const slots = summary ? t('period.slotCount', {slots: summary.slots, minutes: period.slotMinutes}) : t('period.none');
+  const slots = summary
+    ? t('period.slotCount', {slots: summary.slots, minutes: period.slotMinutes})
+    : t('period.none');
   return (
     <>
       <SectionStrip title={period.facilityName} />
       <DetailRow label={t('period.dates')} value={formatDatesOf(period)} />
-      <DetailRow label={t('period.weekdays')} value={formatWeekdays(period.weekdays) || t('period.none')} />
-      <DetailRow label={t('period.hours')} value={`${formatWindow(period)}, ${period.timezone}`} />
-      {period.status === 'approved' ? <BookedSlots period={period} slots={slots} /> : <DetailRow label={t('period.slots')} value={slots} />}
+      <DetailRow
+        label={t('period.weekdays')}
+        value={formatWeekdays(period.weekdays) || t('period.none')}
+      />
+      <DetailRow
+        label={t('period.hours')}
+        value={`${formatWindow(period)}, ${period.timezone}`}
+      />
+      {period.status === 'approved' ? (
+        <BookedSlots period={period} slots={slots} />
+      ) : (
+        <DetailRow label={t('period.slots')} value={slots} />
+      )}
     </>
   );
 }

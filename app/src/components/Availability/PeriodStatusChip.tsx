@@ -4,10 +4,19 @@ import type {Tone} from '../../styles';
 import StatusChip from '../common/StatusChip';
 
 export const PERIOD_TONES: Record<PeriodStatus, Tone> = {
-  draft: 'neutral', pending: 'underWay', approved: 'good', rejected: 'bad', withdrawn: 'neutral',
+  draft: 'neutral',
+  pending: 'underWay',
+  approved: 'good',
+  rejected: 'bad',
+  withdrawn: 'neutral',
 };
 
 export default function PeriodStatusChip({status}: {status: PeriodStatus}) {
   const {t} = useTranslation();
-  return <StatusChip label={t(`period.status.${status}`)} tone={PERIOD_TONES[status]} />;
+  return (
+    <StatusChip
+      label={t(`period.status.${status}`)}
+      tone={PERIOD_TONES[status]}
+    />
+  );
 }

@@ -5,12 +5,24 @@ import Icon from '../common/Icon';
 import Text from '../common/Text';
 
 /** The reviewer's own words. */
-export default function RejectionNotice({text, children}: {text: string; children?: ReactNode}) {
+export default function RejectionNotice({
+  text,
+  children,
+}: {
+  text: string;
+  children?: ReactNode;
+}) {
   return (
     <View style={styles.notice}>
-      <Icon name="message-alert-outline" size={iconSize.field} color={colors.danger} />
+      <Icon
+        name="message-alert-outline"
+        size={iconSize.field}
+        color={colors.danger}
+      />
       <View style={styles.body}>
-        <Text selectable style={styles.text}>{text}</Text>
+        <Text selectable style={styles.text}>
+          {text}
+        </Text>
         {children}
       </View>
     </View>
@@ -18,7 +30,13 @@ export default function RejectionNotice({text, children}: {text: string; childre
 }
 
 const styles = StyleSheet.create({
-  notice: {flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.control, backgroundColor: colors.dangerFill},
+  notice: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.dangerFill,
+  },
   body: {flex: 1, alignItems: 'flex-start'},
   text: {maxWidth: '100%'},
 });

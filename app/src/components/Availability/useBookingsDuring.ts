@@ -11,18 +11,26 @@ export function useBookingsDuring(schedule: Schedule) {
   const entities = useAppSelector(({cache}) => cache.bookings.entities);
   const loadedAt = useAppSelector(({cache}) => cache.loadedAt);
   const online = useAppSelector(selectOnline);
-  const [state, setState] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [state, setState] = useState<'loading' | 'loaded' | 'failed'>(
+    'loading',
+  );
   const {start, end} = spanOf(schedule);
 
   useEffect(() => {
-    dispatch(requestList('bookings', bookingsRequest({start, end: Math.max(start + 1, end)}))).then(
+    dispatch(
+      requestList(
+        'bookings',
+        bookingsRequest({start, end: Math.max(start + 1, end)}),
+      ),
+    ).then(
       () => setState('loaded'),
       () => setState('failed'),
     );
   }, [dispatch, start, end, loadedAt, online]);
 
   const bookings: Booking[] = useMemo(
-    () => Object.values(entities).sort((a, b) => (a.startAt < b.startAt ? -1 : 1)),
+    () =>
+      Object.values(entities).sort((a, b) => (a.startAt < b.startAt ? -1 : 1)),
     [entities],
   );
   return {bookings, state};

@@ -30,16 +30,38 @@ export default function CalendarDay({date: day}: {date?: DateData}) {
   const works = worksOn(fields, date);
   const clashes = clashDates.has(date);
   const past = date < today;
-  const meaning = clashes ? 'clash' : works ? 'working' : inRange ? 'inRange' : 'outside';
+  const meaning = clashes
+    ? 'clash'
+    : works
+      ? 'working'
+      : inRange
+        ? 'inRange'
+        : 'outside';
 
   return (
-    <Pressable role="button"
+    <Pressable
+      role="button"
       aria-label={t(`editor.day.${meaning}`, {date: formatDate(date, 'long')})}
       disabled={past}
       onPress={() => onPick(date)}
-      style={({pressed}) => [styles.cell, inRange && styles.inRange, pressed && styles.pressed, past && styles.past]}>
-      <View style={[styles.disc, date === today && styles.today, works && styles.works, clashes && styles.clashes]}>
-        <Text maxFontSizeMultiplier={1.5} color={works ? colors.onPrimary : undefined}>{day.day}</Text>
+      style={({pressed}) => [
+        styles.cell,
+        inRange && styles.inRange,
+        pressed && styles.pressed,
+        past && styles.past,
+      ]}>
+      <View
+        style={[
+          styles.disc,
+          date === today && styles.today,
+          works && styles.works,
+          clashes && styles.clashes,
+        ]}>
+        <Text
+          maxFontSizeMultiplier={1.5}
+          color={works ? colors.onPrimary : undefined}>
+          {day.day}
+        </Text>
       </View>
       {clashes && (
         <View style={styles.sign}>
@@ -51,13 +73,30 @@ export default function CalendarDay({date: day}: {date?: DateData}) {
 }
 
 const styles = StyleSheet.create({
-  cell: {alignSelf: 'stretch', minHeight: size.target - 4, alignItems: 'center', justifyContent: 'center'},
+  cell: {
+    alignSelf: 'stretch',
+    minHeight: size.target - 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   inRange: {backgroundColor: colors.mint},
   pressed: {backgroundColor: colors.pressed},
   past: {opacity: 0.45},
-  disc: {minWidth: 34, minHeight: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round},
+  disc: {
+    minWidth: 34,
+    minHeight: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
   today: {borderWidth: 1, borderColor: colors.primary},
   works: {backgroundColor: colors.primary},
   clashes: {backgroundColor: colors.danger},
-  sign: {position: 'absolute', top: 0, end: 0, borderRadius: radius.round, backgroundColor: colors.surface},
+  sign: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
 });

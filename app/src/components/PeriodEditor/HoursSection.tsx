@@ -16,26 +16,56 @@ const MIDNIGHT = {picked: '00:00', saved: '24:00'};
 const SLOT_OPTIONS = SLOT_LENGTHS.map(value => ({value, label: String(value)}));
 
 /** `children` go between the hours and the slot length. */
-export default function HoursSection({fields, errors, onChange, children}: SectionProps & {children: ReactNode}) {
+export default function HoursSection({
+  fields,
+  errors,
+  onChange,
+  children,
+}: SectionProps & {children: ReactNode}) {
   const {t} = useTranslation();
   const untilMidnight = fields.dailyEnd === MIDNIGHT.saved;
   return (
     <>
       <SectionStrip title={t('period.hours')} />
       <ButtonRow>
-        <PickerField mode="time" label={t('editor.from')} value={fields.dailyStart} invalid={Boolean(errors.overlap)} onChange={dailyStart => onChange({dailyStart})} />
-        <PickerField mode="time" label={t('editor.until')} value={untilMidnight ? MIDNIGHT.picked : fields.dailyEnd}
+        <PickerField
+          mode="time"
+          label={t('editor.from')}
+          value={fields.dailyStart}
+          invalid={Boolean(errors.overlap)}
+          onChange={dailyStart => onChange({dailyStart})}
+        />
+        <PickerField
+          mode="time"
+          label={t('editor.until')}
+          value={untilMidnight ? MIDNIGHT.picked : fields.dailyEnd}
           invalid={Boolean(errors.dailyEnd ?? errors.overlap)}
-          onChange={time => onChange({dailyEnd: time === MIDNIGHT.picked ? MIDNIGHT.saved : time})} />
+          onChange={time =>
+            onChange({
+              dailyEnd: time === MIDNIGHT.picked ? MIDNIGHT.saved : time,
+            })
+          }
+        />
       </ButtonRow>
       <Notice kind="error" text={errors.dailyEnd} />
       {children}
       {untilMidnight ? (
         <IconLine icon="weather-night" text={t('editor.endsAtMidnight')} />
       ) : (
-        <Button compact mode="text" icon="weather-night" label={t('editor.untilMidnight')} onPress={() => onChange({dailyEnd: MIDNIGHT.saved})} />
+        <Button
+          compact
+          mode="text"
+          icon="weather-night"
+          label={t('editor.untilMidnight')}
+          onPress={() => onChange({dailyEnd: MIDNIGHT.saved})}
+        />
       )}
-      <Choices label={t('editor.slotLength')} options={SLOT_OPTIONS} value={fields.slotMinutes} onChange={slotMinutes => onChange({slotMinutes})} />
+      <Choices
+        label={t('editor.slotLength')}
+        options={SLOT_OPTIONS}
+        value={fields.slotMinutes}
+        onChange={slotMinutes => onChange({slotMinutes})}
+      />
     </>
   );
 }

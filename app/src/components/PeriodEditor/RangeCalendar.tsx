@@ -1,4 +1,12 @@
-import {WEEKDAYS, dateOfDayNumber, firstOfMonth, formatDate, formatWeekday, type Clash, type PeriodFields} from '@doctor-companion/domain';
+import {
+  WEEKDAYS,
+  dateOfDayNumber,
+  firstOfMonth,
+  formatDate,
+  formatWeekday,
+  type Clash,
+  type PeriodFields,
+} from '@doctor-companion/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -21,7 +29,12 @@ function WeekdayNames() {
   return (
     <View aria-hidden style={styles.names}>
       {WEEKDAYS.map(weekday => (
-        <Text key={weekday} variant="chip" color={colors.primary} centered style={styles.name}>
+        <Text
+          key={weekday}
+          variant="chip"
+          color={colors.primary}
+          centered
+          style={styles.name}>
           {formatWeekday(weekday, 'short').charAt(0)}
         </Text>
       ))}
@@ -30,30 +43,59 @@ function WeekdayNames() {
 }
 
 /** Taps alternate between the first day and the last. The month follows the start date. */
-export default function RangeCalendar({fields, today, clashes, onChange}: Props) {
+export default function RangeCalendar({
+  fields,
+  today,
+  clashes,
+  onChange,
+}: Props) {
   const {t} = useTranslation();
   const {startDate, endDate} = fields;
   const [pickingEnd, setPickingEnd] = useState(false);
   const [paged, setPaged] = useState({startDate, months: 0});
   const months = paged.startDate === startDate ? paged.months : 0;
   const month = firstOfMonth(startDate, months);
-  const clashDates = new Set(clashes.flatMap(clash => clash.meetings).map(meeting => dateOfDayNumber(meeting.ours.dayNumber)));
+  const clashDates = new Set(
+    clashes
+      .flatMap(clash => clash.meetings)
+      .map(meeting => dateOfDayNumber(meeting.ours.dayNumber)),
+  );
 
   function onPick(date: string) {
     const isEnd = pickingEnd && date >= startDate;
-    onChange(isEnd ? {endDate: date} : {startDate: date, endDate: date > endDate ? date : endDate});
+    onChange(
+      isEnd
+        ? {endDate: date}
+        : {startDate: date, endDate: date > endDate ? date : endDate},
+    );
     setPickingEnd(!isEnd);
   }
 
   return (
     <View>
-      <Stepper title={formatDate(month, 'month')} previousLabel={t('editor.previousMonth')} nextLabel={t('editor.nextMonth')} onStep={by => setPaged({startDate, months: months + by})} />
+      <Stepper
+        title={formatDate(month, 'month')}
+        previousLabel={t('editor.previousMonth')}
+        nextLabel={t('editor.nextMonth')}
+        onStep={by => setPaged({startDate, months: months + by})}
+      />
       <View testID="calendar">
         <DayMarksContext value={{fields, today, clashDates, onPick}}>
-          <Calendar key={month} initialDate={month} firstDay={1} hideExtraDays customHeader={WeekdayNames} dayComponent={CalendarDay} theme={THEME} style={styles.calendar} />
+          <Calendar
+            key={month}
+            initialDate={month}
+            firstDay={1}
+            hideExtraDays
+            customHeader={WeekdayNames}
+            dayComponent={CalendarDay}
+            theme={THEME}
+            style={styles.calendar}
+          />
         </DayMarksContext>
       </View>
-      <Text variant="meta" centered aria-live="polite">{t(pickingEnd ? 'editor.pickEnd' : 'editor.pickStart')}</Text>
+      <Text variant="meta" centered aria-live="polite">
+        {t(pickingEnd ? 'editor.pickEnd' : 'editor.pickStart')}
+      </Text>
     </View>
   );
 }

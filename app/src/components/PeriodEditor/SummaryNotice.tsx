@@ -11,14 +11,33 @@ export default function SummaryNotice({schedule}: {schedule: Schedule}) {
     return null;
   }
   const slots = (count: number) => t('editor.slots', {count});
-  const total = t('editor.total', {days: t('editor.workingDays', {count: summary.days}), slots: slots(summary.slots)});
+  const total = t('editor.total', {
+    days: t('editor.workingDays', {count: summary.days}),
+    slots: slots(summary.slots),
+  });
 
   return (
-    <Notice icon="calendar-check"
-      text={<><Text variant="value">{total}</Text>{' '}{t('editor.perDay', {count: summary.slotsPerDay, time: summary.lastSlotAt})}</>}>
-      {summary.leftoverMinutes > 0 && <Text>{t('editor.leftover', {count: summary.leftoverMinutes})}</Text>}
+    <Notice
+      icon="calendar-check"
+      text={
+        <>
+          <Text variant="value">{total}</Text>{' '}
+          {t('editor.perDay', {
+            count: summary.slotsPerDay,
+            time: summary.lastSlotAt,
+          })}
+        </>
+      }>
+      {summary.leftoverMinutes > 0 && (
+        <Text>{t('editor.leftover', {count: summary.leftoverMinutes})}</Text>
+      )}
       {summary.clockChanges.map(day => (
-        <Text key={day.date}>{t('editor.clockChange', {date: formatDate(day.date, 'withWeekday'), slots: slots(day.slots)})}</Text>
+        <Text key={day.date}>
+          {t('editor.clockChange', {
+            date: formatDate(day.date, 'withWeekday'),
+            slots: slots(day.slots),
+          })}
+        </Text>
       ))}
     </Notice>
   );

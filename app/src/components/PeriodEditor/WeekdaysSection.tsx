@@ -8,11 +8,19 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import type {SectionProps} from './sections';
 
-export default function WeekdaysSection({fields, errors, onChange}: SectionProps) {
+export default function WeekdaysSection({
+  fields,
+  errors,
+  onChange,
+}: SectionProps) {
   const {t} = useTranslation();
   const works = (weekday: number) => fields.weekdays.includes(weekday);
   const toggle = (tapped: number) =>
-    onChange({weekdays: WEEKDAYS.filter(weekday => works(weekday) !== (weekday === tapped))});
+    onChange({
+      weekdays: WEEKDAYS.filter(
+        weekday => works(weekday) !== (weekday === tapped),
+      ),
+    });
 
   return (
     <>
@@ -20,9 +28,18 @@ export default function WeekdaysSection({fields, errors, onChange}: SectionProps
       <Field error={errors.weekdays}>
         <View role="group" aria-label={t('period.weekdays')} style={styles.row}>
           {WEEKDAYS.map(weekday => (
-            <Touchable key={weekday} role="checkbox" aria-label={formatWeekday(weekday, 'long')} aria-checked={works(weekday)}
-              onPress={() => toggle(weekday)} style={[styles.tile, works(weekday) && styles.chosen]}>
-              <Text variant="chip" color={works(weekday) ? colors.onPrimary : colors.primary}>{formatWeekday(weekday, 'short')}</Text>
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-label={formatWeekday(weekday, 'long')}
+              aria-checked={works(weekday)}
+              onPress={() => toggle(weekday)}
+              style={[styles.tile, works(weekday) && styles.chosen]}>
+              <Text
+                variant="chip"
+                color={works(weekday) ? colors.onPrimary : colors.primary}>
+                {formatWeekday(weekday, 'short')}
+              </Text>
             </Touchable>
           ))}
         </View>
@@ -33,6 +50,13 @@ export default function WeekdaysSection({fields, errors, onChange}: SectionProps
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
-  tile: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.card, backgroundColor: colors.mint},
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.mint,
+  },
   chosen: {backgroundColor: colors.primary},
 });

@@ -30,10 +30,18 @@ function PeriodList() {
   const filled = groups.filter(group => group.count > 0);
 
   const cardOf = (period: ZonedPeriod) => (
-    <PeriodCard key={period.id} period={period} onPress={() => navigation.navigate('Period', {periodId: period.id})}>
+    <PeriodCard
+      key={period.id}
+      period={period}
+      onPress={() => navigation.navigate('Period', {periodId: period.id})}>
       {period.reviewerReason ? (
         <RejectionNotice text={period.reviewerReason}>
-          <Button compact mode="text" label={t('period.copy')} onPress={() => editor.copy(period)} />
+          <Button
+            compact
+            mode="text"
+            label={t('period.copy')}
+            onPress={() => editor.copy(period)}
+          />
         </RejectionNotice>
       ) : null}
     </PeriodCard>
@@ -42,27 +50,60 @@ function PeriodList() {
   return (
     <Page refreshControl={usePullToRefresh()}>
       <BandCard>
-        <Counters counters={groups.map(({status, count}) => ({label: t(`period.status.${status}`), count, tone: PERIOD_TONES[status]}))} />
+        <Counters
+          counters={groups.map(({status, count}) => ({
+            label: t(`period.status.${status}`),
+            count,
+            tone: PERIOD_TONES[status],
+          }))}
+        />
       </BandCard>
       <AvailabilityNotices now={now} />
       {filled.length === 0 ? (
-        <EmptyState icon="calendar-clock-outline" text={t('availability.empty')} />
+        <EmptyState
+          icon="calendar-clock-outline"
+          text={t('availability.empty')}
+        />
       ) : (
-        <Button compact mode="outlined" icon="calendar-week" label={t('availability.weekView')} onPress={() => navigation.navigate('Week')} />
+        <Button
+          compact
+          mode="outlined"
+          icon="calendar-week"
+          label={t('availability.weekView')}
+          onPress={() => navigation.navigate('Week')}
+        />
       )}
       {filled.map(({status, saved, phoneDrafts}) => (
         <Fragment key={status}>
-          <Text variant="value" role="heading">{t(`period.status.${status}`)}</Text>
+          <Text variant="value" role="heading">
+            {t(`period.status.${status}`)}
+          </Text>
           {phoneDrafts.map(draft => (
-            <PeriodCard key={draft.clientId} period={{...draft.fields, status, facilityName: draft.facility.name}} onPress={() => editor.editPhoneDraft(draft)}>
-              <IconLine icon="cloud-off-outline" text={t('availability.onPhone')} />
+            <PeriodCard
+              key={draft.clientId}
+              period={{
+                ...draft.fields,
+                status,
+                facilityName: draft.facility.name,
+              }}
+              onPress={() => editor.editPhoneDraft(draft)}>
+              <IconLine
+                icon="cloud-off-outline"
+                text={t('availability.onPhone')}
+              />
             </PeriodCard>
           ))}
           {saved.map(cardOf)}
         </Fragment>
       ))}
       {earlier.length > 0 && (
-        <Button compact mode="text" icon={unfolded ? 'chevron-up' : 'chevron-down'} label={t('availability.earlier', {count: earlier.length})} onPress={() => setUnfolded(!unfolded)} />
+        <Button
+          compact
+          mode="text"
+          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          label={t('availability.earlier', {count: earlier.length})}
+          onPress={() => setUnfolded(!unfolded)}
+        />
       )}
       {unfolded && earlier.map(cardOf)}
     </Page>
@@ -74,8 +115,18 @@ export default function AvailabilityScreen() {
   const editor = useOpenEditor();
   const loaded = useAppSelector(({cache}) => cache.revision !== null);
   return (
-    <Screen root title={t('tabs.Availability')}
-      actions={<Button compact icon="plus" label={t('availability.newPeriod')} disabled={!loaded} onPress={editor.create} />}>
+    <Screen
+      root
+      title={t('tabs.Availability')}
+      actions={
+        <Button
+          compact
+          icon="plus"
+          label={t('availability.newPeriod')}
+          disabled={!loaded}
+          onPress={editor.create}
+        />
+      }>
       <PeriodList />
     </Screen>
   );

@@ -1,4 +1,11 @@
-import {addDays, dateAt, formatDate, formatDateRange, mondayOf, weekOf} from '@doctor-companion/domain';
+import {
+  addDays,
+  dateAt,
+  formatDate,
+  formatDateRange,
+  mondayOf,
+  weekOf,
+} from '@doctor-companion/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Stepper from '../../components/Availability/Stepper';
@@ -21,14 +28,37 @@ export default function WeekScreen() {
   const monday = addDays(mondayOf(today), 7 * weeksAhead);
 
   return (
-    <Screen title={t('week.title')}
-      actions={weeksAhead !== 0 && <Button compact mode="text" label={t('week.thisWeek')} onPress={() => setWeeksAhead(0)} />}>
+    <Screen
+      title={t('week.title')}
+      actions={
+        weeksAhead !== 0 && (
+          <Button
+            compact
+            mode="text"
+            label={t('week.thisWeek')}
+            onPress={() => setWeeksAhead(0)}
+          />
+        )
+      }>
       <Page>
-        <Stepper title={formatDateRange(monday, addDays(monday, 6))} previousLabel={t('week.previous')} nextLabel={t('week.next')} onStep={by => setWeeksAhead(weeksAhead + by)} />
-        {periods.some(period => period.timezone !== zone) && <IconLine icon="earth" text={t('week.zones')} />}
+        <Stepper
+          title={formatDateRange(monday, addDays(monday, 6))}
+          previousLabel={t('week.previous')}
+          nextLabel={t('week.next')}
+          onStep={by => setWeeksAhead(weeksAhead + by)}
+        />
+        {periods.some(period => period.timezone !== zone) && (
+          <IconLine icon="earth" text={t('week.zones')} />
+        )}
         {weekOf(monday, periods).map(day => {
           const date = formatDate(day.date, 'withWeekday');
-          return <WeekDay key={day.date} title={day.date === today ? t('week.today', {date}) : date} periods={day.periods} />;
+          return (
+            <WeekDay
+              key={day.date}
+              title={day.date === today ? t('week.today', {date}) : date}
+              periods={day.periods}
+            />
+          );
         })}
       </Page>
     </Screen>

@@ -1,4 +1,8 @@
-import {formatDate, pendingReplacementOf, type ZonedPeriod} from '@doctor-companion/domain';
+import {
+  formatDate,
+  pendingReplacementOf,
+  type ZonedPeriod,
+} from '@doctor-companion/domain';
 import {useTranslation} from 'react-i18next';
 import ChangeImpact from '../../components/Availability/ChangeImpact';
 import PeriodActions from '../../components/Availability/PeriodActions';
@@ -16,7 +20,13 @@ import type {ScreenProps} from '../../routes/params';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectPeriod, selectPeriods} from '../../shared/redux/periods';
 
-function PeriodPage({period, onOpen}: {period: ZonedPeriod; onOpen(periodId: string): void}) {
+function PeriodPage({
+  period,
+  onOpen,
+}: {
+  period: ZonedPeriod;
+  onOpen(periodId: string): void;
+}) {
   const {t} = useTranslation();
   const periods = useAppSelector(selectPeriods);
   const change = pendingReplacementOf(period.id, periods);
@@ -27,28 +37,50 @@ function PeriodPage({period, onOpen}: {period: ZonedPeriod; onOpen(periodId: str
     <Page refreshControl={usePullToRefresh()}>
       {reviewerReason ? <RejectionNotice text={reviewerReason} /> : null}
       {status === 'pending' && <Notice text={t('period.awaiting')} />}
-      {endedFrom ? <Notice kind="warning" text={t('period.ended', {date: formatDate(endedFrom, 'withYear')})} /> : null}
+      {endedFrom ? (
+        <Notice
+          kind="warning"
+          text={t('period.ended', {date: formatDate(endedFrom, 'withYear')})}
+        />
+      ) : null}
       {change && (
         <Notice text={t('period.changePending')}>
-          <Button compact mode="outlined" label={t('period.seeChange')} onPress={() => onOpen(change.id)} />
+          <Button
+            compact
+            mode="outlined"
+            label={t('period.seeChange')}
+            onPress={() => onOpen(change.id)}
+          />
         </Notice>
       )}
       <PeriodFacts period={period} />
-      {status === 'pending' && replaced && <ChangeImpact fields={period} replaced={replaced} />}
+      {status === 'pending' && replaced && (
+        <ChangeImpact fields={period} replaced={replaced} />
+      )}
       <PeriodHistory period={period} />
     </Page>
   );
 }
 
-export default function PeriodScreen({route, navigation}: ScreenProps<'Period'>) {
+export default function PeriodScreen({
+  route,
+  navigation,
+}: ScreenProps<'Period'>) {
   const {t} = useTranslation();
-  const period = useAppSelector(state => selectPeriod(state, route.params.periodId));
+  const period = useAppSelector(state =>
+    selectPeriod(state, route.params.periodId),
+  );
   return (
-    <Screen ground="surface" title={t('period.title')}
+    <Screen
+      ground="surface"
+      title={t('period.title')}
       actions={period && <PeriodStatusChip status={period.status} />}
       footer={period && <PeriodActions period={period} />}>
       {period ? (
-        <PeriodPage period={period} onOpen={periodId => navigation.push('Period', {periodId})} />
+        <PeriodPage
+          period={period}
+          onOpen={periodId => navigation.push('Period', {periodId})}
+        />
       ) : (
         <EmptyState icon="calendar-remove-outline" text={t('period.missing')} />
       )}

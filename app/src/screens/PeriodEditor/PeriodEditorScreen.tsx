@@ -28,7 +28,9 @@ function PeriodForm({edit, facility}: {edit: Edit; facility: Facility}) {
   const editor = usePeriodEditor(edit, facility);
   const scroll = useErrorScroll();
   const online = useAppSelector(selectOnline);
-  const onPhone = useAppSelector(selectPhoneDrafts).some(draft => draft.clientId === edit.clientId);
+  const onPhone = useAppSelector(selectPhoneDrafts).some(
+    draft => draft.clientId === edit.clientId,
+  );
   const {fields, periodId, rejectionReason} = edit;
   const {context, verdict, errors, deletion} = editor;
   const section = {fields, errors, onChange: editor.change};
@@ -37,37 +39,80 @@ function PeriodForm({edit, facility}: {edit: Edit; facility: Facility}) {
   return (
     <Page ref={scroll.page}>
       <View ref={scroll.content} style={styles.stack}>
-        {rejectionReason ? <RejectionNotice text={t('editor.rejected', {reason: rejectionReason})} /> : null}
+        {rejectionReason ? (
+          <RejectionNotice
+            text={t('editor.rejected', {reason: rejectionReason})}
+          />
+        ) : null}
         <View ref={scroll.section('where')} style={styles.stack}>
           <WhereSection {...section} facility={facility} />
         </View>
         <View ref={scroll.section('dates')} style={styles.stack}>
-          <DatesSection {...section} today={dateAt(context.now, facility.timezone)} clashes={verdict.clashes} />
+          <DatesSection
+            {...section}
+            today={dateAt(context.now, facility.timezone)}
+            clashes={verdict.clashes}
+          />
         </View>
         <View ref={scroll.section('weekdays')} style={styles.stack}>
           <WeekdaysSection {...section} />
         </View>
         <View ref={scroll.section('hours')} style={styles.stack}>
           <HoursSection {...section}>
-            <ClashNotices fields={fields} clashes={verdict.clashes} context={context} onChange={editor.change} />
+            <ClashNotices
+              fields={fields}
+              clashes={verdict.clashes}
+              context={context}
+              onChange={editor.change}
+            />
           </HoursSection>
         </View>
         <SummaryNotice schedule={{...fields, timezone: facility.timezone}} />
         {replaced && !errors.replacesId && hasUsableRange(fields) && (
           <>
             <ChangeImpact fields={fields} replaced={replaced} />
-            <Button compact mode="text" label={t('impact.separate')} onPress={() => editor.change({replacesId: null})} />
+            <Button
+              compact
+              mode="text"
+              label={t('impact.separate')}
+              onPress={() => editor.change({replacesId: null})}
+            />
           </>
         )}
         <Notice kind="error" text={editor.failure} />
-        {!online && <Notice kind="warning" icon="cloud-off-outline" text={t('editor.offline')} />}
+        {!online && (
+          <Notice
+            kind="warning"
+            icon="cloud-off-outline"
+            text={t('editor.offline')}
+          />
+        )}
         <ButtonRow>
-          <Button mode="outlined" label={t('editor.save')} busy={editor.saving} disabled={editor.submitting} onPress={editor.save} />
-          <Button label={t('editor.submit')} busy={editor.submitting} disabled={!online || editor.saving}
-            onPress={() => (verdict.valid ? editor.submit() : scroll.showFirst(verdict.errors))} />
+          <Button
+            mode="outlined"
+            label={t('editor.save')}
+            busy={editor.saving}
+            disabled={editor.submitting}
+            onPress={editor.save}
+          />
+          <Button
+            label={t('editor.submit')}
+            busy={editor.submitting}
+            disabled={!online || editor.saving}
+            onPress={() =>
+              verdict.valid ? editor.submit() : scroll.showFirst(verdict.errors)
+            }
+          />
         </ButtonRow>
         {(periodId !== null || onPhone) && (
-          <Button danger mode="text" label={t('period.delete')} busy={deletion.busy} disabled={editor.submitting || (periodId !== null && !online)} onPress={deletion.start} />
+          <Button
+            danger
+            mode="text"
+            label={t('period.delete')}
+            busy={deletion.busy}
+            disabled={editor.submitting || (periodId !== null && !online)}
+            onPress={deletion.start}
+          />
         )}
       </View>
     </Page>
@@ -77,8 +122,14 @@ function PeriodForm({edit, facility}: {edit: Edit; facility: Facility}) {
 export default function PeriodEditorScreen() {
   const {t} = useTranslation();
   const edit = useAppSelector(selectEdit);
-  const facility = useAppSelector(state => selectFacility(state, edit?.fields.facilityId ?? ''));
-  const purpose = edit?.fields.replacesId ? 'change' : edit?.periodId ? 'draft' : 'new';
+  const facility = useAppSelector(state =>
+    selectFacility(state, edit?.fields.facilityId ?? ''),
+  );
+  const purpose = edit?.fields.replacesId
+    ? 'change'
+    : edit?.periodId
+      ? 'draft'
+      : 'new';
   return (
     <Screen ground="surface" title={t(`editor.${purpose}`)}>
       {edit && facility ? (

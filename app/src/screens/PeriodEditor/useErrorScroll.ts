@@ -7,7 +7,12 @@ type Section = 'where' | 'dates' | 'weekdays' | 'hours';
 
 /** In the order of the page. */
 const PLACES: [PeriodErrorField, Section][] = [
-  ['replacesId', 'where'], ['startDate', 'dates'], ['endDate', 'dates'], ['weekdays', 'weekdays'], ['dailyEnd', 'hours'], ['overlap', 'hours'],
+  ['replacesId', 'where'],
+  ['startDate', 'dates'],
+  ['endDate', 'dates'],
+  ['weekdays', 'weekdays'],
+  ['dailyEnd', 'hours'],
+  ['overlap', 'hours'],
 ];
 
 /** Brings the first error into view, and has a screen reader say it. */
@@ -27,7 +32,9 @@ export function useErrorScroll() {
       const error = place && errors[place[0]];
       if (error && content.current) {
         AccessibilityInfo.announceForAccessibility(errorText(error));
-        sections.current[place[1]]?.measureLayout(content.current, (_x, y) => page.current?.scrollTo({y}));
+        sections.current[place[1]]?.measureLayout(content.current, (_x, y) =>
+          page.current?.scrollTo({y}),
+        );
       }
     },
   };

@@ -1,4 +1,10 @@
-import {checkPeriod, periodFieldsSchema, sameFields, type Facility, type PeriodFields} from '@doctor-companion/domain';
+import {
+  checkPeriod,
+  periodFieldsSchema,
+  sameFields,
+  type Facility,
+  type PeriodFields,
+} from '@doctor-companion/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useDeleteDraft} from '../../components/Availability/useDeleteDraft';
@@ -24,10 +30,16 @@ export function usePeriodEditor(edit: Edit, {timezone}: Facility) {
     () => ({now, timezone, others: periods.filter(({id}) => id !== periodId)}),
     [now, timezone, periods, periodId],
   );
-  const verdict = useMemo(() => checkPeriod(fields, context), [fields, context]);
+  const verdict = useMemo(
+    () => checkPeriod(fields, context),
+    [fields, context],
+  );
 
   const discard = () => dispatch(editDiscarded());
-  const allowLeaving = useLeaveGuard(!sameFields(fields, edit.baseline), discard);
+  const allowLeaving = useLeaveGuard(
+    !sameFields(fields, edit.baseline),
+    discard,
+  );
   function leave() {
     allowLeaving();
     discard();
@@ -53,7 +65,10 @@ export function usePeriodEditor(edit: Edit, {timezone}: Facility) {
     deletion,
     submitting: form.isSubmitting,
     saving: saving.busy,
-    failure: saving.failure ?? deletion.failure ?? (verdict.valid ? form.failure : undefined),
+    failure:
+      saving.failure ??
+      deletion.failure ??
+      (verdict.valid ? form.failure : undefined),
     change(change: Partial<PeriodFields>) {
       const changed = {...fields, ...change};
       dispatch(edited({fields: changed}));

@@ -1,4 +1,8 @@
-import {doneSchema, periodSchema, type PeriodFields} from '@doctor-companion/domain';
+import {
+  doneSchema,
+  periodSchema,
+  type PeriodFields,
+} from '@doctor-companion/domain';
 import {list, post, put, remove} from './requests';
 
 export const periodsRequest = () => list('/periods', periodSchema);
@@ -9,8 +13,11 @@ export const saveDraftRequest = (id: string | null, fields: PeriodFields) =>
     ? post('/periods', periodSchema, fields)
     : put(`/periods/${id}`, periodSchema, fields);
 
-export const deleteDraftRequest = (id: string) => remove(`/periods/${id}`, doneSchema);
+export const deleteDraftRequest = (id: string) =>
+  remove(`/periods/${id}`, doneSchema);
 
-export const submitPeriodRequest = (id: string) => post(`/periods/${id}/submit`, periodSchema);
+export const submitPeriodRequest = (id: string) =>
+  post(`/periods/${id}/submit`, periodSchema);
 
-export const withdrawPeriodRequest = (id: string) => post(`/periods/${id}/withdraw`, periodSchema);
+export const withdrawPeriodRequest = (id: string) =>
+  post(`/periods/${id}/withdraw`, periodSchema);

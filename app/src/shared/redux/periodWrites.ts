@@ -1,5 +1,9 @@
 import {sameFields, type Period} from '@doctor-companion/domain';
-import {deleteDraftRequest, saveDraftRequest, submitPeriodRequest} from '../../services/api/periods';
+import {
+  deleteDraftRequest,
+  saveDraftRequest,
+  submitPeriodRequest,
+} from '../../services/api/periods';
 import {RequestFailure, refusalOf} from '../../services/http/failure';
 import {recordRemoved} from './cache';
 import {edited, type Edit} from './editor';
@@ -16,7 +20,11 @@ export const dropPhoneDrafts =
   ({periodId, clientId}: DraftIds): AppThunk =>
   (dispatch, getState) =>
     selectPhoneDrafts(getState())
-      .filter(draft => draft.clientId === clientId || (periodId !== null && draft.periodId === periodId))
+      .filter(
+        draft =>
+          draft.clientId === clientId ||
+          (periodId !== null && draft.periodId === periodId),
+      )
       .forEach(draft => dispatch(discarded(draft.clientId)));
 
 const createOnce =
@@ -24,13 +32,18 @@ const createOnce =
   async dispatch => {
     const createdWith = edit.createdWith ?? edit.fields;
     dispatch(edited({createdWith}));
-    const request = {...saveDraftRequest(null, createdWith), clientId: edit.clientId};
-    const period = await dispatch(requestRecord('periods', request)).catch(error => {
-      if (refusalOf(error) && !edit.createdWith) {
-        dispatch(edited({createdWith: null}));
-      }
-      throw error;
-    });
+    const request = {
+      ...saveDraftRequest(null, createdWith),
+      clientId: edit.clientId,
+    };
+    const period = await dispatch(requestRecord('periods', request)).catch(
+      error => {
+        if (refusalOf(error) && !edit.createdWith) {
+          dispatch(edited({createdWith: null}));
+        }
+        throw error;
+      },
+    );
     dispatch(edited({periodId: period.id}));
     return period;
   };
@@ -40,10 +53,13 @@ const sendDraft =
   (edit: Edit): AppThunk<Promise<Period>> =>
   async (dispatch, getState) => {
     const known =
-      getState().cache.periods.entities[edit.periodId ?? ''] ?? (await dispatch(createOnce(edit)));
+      getState().cache.periods.entities[edit.periodId ?? ''] ??
+      (await dispatch(createOnce(edit)));
     const period = sameFields(known, edit.fields)
       ? known
-      : await dispatch(requestRecord('periods', saveDraftRequest(known.id, edit.fields)));
+      : await dispatch(
+          requestRecord('periods', saveDraftRequest(known.id, edit.fields)),
+        );
     dispatch(dropPhoneDrafts(edit));
     dispatch(edited({baseline: edit.fields}));
     return period;
@@ -54,7 +70,12 @@ const keepOnPhone =
   dispatch => {
     const {periodId, clientId, fields} = edit;
     dispatch(dropPhoneDrafts(edit));
-    dispatch(enqueued({kind: 'periodDraft', periodId, fields}, periodId ? undefined : clientId));
+    dispatch(
+      enqueued(
+        {kind: 'periodDraft', periodId, fields},
+        periodId ? undefined : clientId,
+      ),
+    );
     dispatch(edited({baseline: fields}));
   };
 
@@ -83,7 +104,9 @@ export const submitPeriod =
     if (period.status === 'pending' || period.status === 'approved') {
       return;
     }
-    await dispatch(requestRecord('periods', submitPeriodRequest(period.id))).catch(async error => {
+    await dispatch(
+      requestRecord('periods', submitPeriodRequest(period.id)),
+    ).catch(async error => {
       // The server may know of a clashing period that the cache does not.
       await dispatch(refresh());
       throw error;

@@ -1,4 +1,9 @@
-import {sameFields, type Facility, type PeriodFields, type ZonedPeriod} from '@doctor-companion/domain';
+import {
+  sameFields,
+  type Facility,
+  type PeriodFields,
+  type ZonedPeriod,
+} from '@doctor-companion/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectWaiting} from './queue/selectors';
 import {selectFacilities, selectFacility} from './selectors';
