@@ -3,9 +3,11 @@ import {version} from '../../../package.json';
 import {auditCommand} from './commands/audit';
 import {bookingCommand} from './commands/booking';
 import {facilityCommand} from './commands/facility';
+import {feedbackCommand} from './commands/feedback';
 import {keyCommand} from './commands/key';
 import {periodCommand} from './commands/period';
 import {providerCommand} from './commands/provider';
+import {threadCommand} from './commands/thread';
 import {backupCommand} from './backup';
 import {demoCommand} from './demo';
 import {printable} from './output';
@@ -29,6 +31,8 @@ providerCommand(program);
 auditCommand(program);
 periodCommand(program);
 bookingCommand(program);
+threadCommand(program);
+feedbackCommand(program);
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message.split('\n').map(printable).join('\n'));

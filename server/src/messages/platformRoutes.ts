@@ -10,7 +10,12 @@ import {keyOf} from '../http/access';
 import type {Api} from '../http/api';
 import {writeForProvider} from '../http/writes';
 import {answerThread} from './conversation';
-import {facilityThread, listFacilityThreads, listMessages} from './queries';
+import {
+  facilityThread,
+  listFacilityThreads,
+  listMessages,
+  toPlatformThread,
+} from './queries';
 
 export function platformMessageRoutes(api: Api) {
   api.get(
@@ -23,6 +28,21 @@ export function platformMessageRoutes(api: Api) {
       },
     },
     request => listFacilityThreads(api.db, keyOf(request), request.query),
+  );
+
+  api.get(
+    '/platform/threads/:id',
+    {
+      schema: {
+        summary: 'One thread',
+        params: idParamsSchema,
+        response: {200: platformThreadSchema},
+      },
+    },
+    async request =>
+      toPlatformThread(
+        await facilityThread(api.db, keyOf(request), request.params.id),
+      ),
   );
 
   api.get(

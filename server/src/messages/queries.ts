@@ -64,17 +64,22 @@ export async function readThreads(db: Db, viewer: Viewer, ids: string[]) {
   return (await query.execute()).map(toThread);
 }
 
+function threadsFor(db: Db, key: PlatformKey) {
+  return threads(db).select(providerName).where(reachedBy(key));
+}
+
+export function toPlatformThread(
+  row: ThreadRow & {providerName: string},
+): PlatformThread {
+  return {...row, ...toThread(row)};
+}
+
 export function listFacilityThreads(db: Db, key: PlatformKey, page: PageQuery) {
-  return readPage(
-    threads(db).select(providerName).where(reachedBy(key)),
-    LATEST_FIRST,
-    page,
-    (row): PlatformThread => ({...row, ...toThread(row)}),
-  );
+  return readPage(threadsFor(db, key), LATEST_FIRST, page, toPlatformThread);
 }
 
 export async function facilityThread(db: Db, key: PlatformKey, id: string) {
-  const query = threads(db).where(reachedBy(key)).where('id', '=', id);
+  const query = threadsFor(db, key).where('id', '=', id);
   return found(await query.executeTakeFirst(), 'thread');
 }
 

@@ -56,6 +56,7 @@ export const INBOX_VISITS: Visits = {
     on(site.doctor.token, await thread(site), {text}),
   'POST /threads/:id/read': async site =>
     on(site.doctor.token, await thread(site)),
+  'GET /platform/threads/:id': async site => on(site.staff, await thread(site)),
   'GET /platform/threads/:id/messages': async site =>
     on(site.staff, await thread(site)),
   'POST /platform/threads/:id/messages': async site =>

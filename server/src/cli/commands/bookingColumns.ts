@@ -9,7 +9,7 @@ import {
 import type {Columns} from '../output';
 
 /** In the form that the commands take back: "2027-06-07 09:00". */
-function wallClock(at: string, timezone: string): string {
+export function wallClock(at: string, timezone: string): string {
   const instant = Date.parse(at);
   return `${dateAt(instant, timezone)} ${timeAt(instant, timezone)}`;
 }
