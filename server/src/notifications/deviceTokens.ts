@@ -12,6 +12,8 @@ export async function registerDeviceToken(
   sessionId: string,
   {token, platform}: DeviceRegistration,
 ): Promise<DeviceToken> {
+  // Two doctors who each take the other's token would otherwise deadlock.
+  await write.lock('device tokens');
   const holder = {sessionId, platform, updatedAt: write.now};
   await write.db
     .deleteFrom('deviceTokens')
