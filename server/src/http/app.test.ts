@@ -171,7 +171,7 @@ describe('catching up', () => {
   });
 
   test('is prompted by the live feed, which closes when the session ends', async () => {
-    const url = await server.app.listen({host: '127.0.0.1'});
+    const url = await server.app.listen({host: '127.0.0.1', port: 0});
     const socket = new WebSocket(`${url}/live`);
     const next = event => new Promise(resolve => socket.once(event, resolve));
     await next('open');

@@ -44,6 +44,8 @@ export default function Frame({
 const styles = StyleSheet.create({
   frame: {flex: 1, backgroundColor: colors.surface},
   footer: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     gap: space.md,
