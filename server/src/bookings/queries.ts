@@ -55,7 +55,8 @@ const firstStartingIn = precompiled<{
     .where('startAt', '<', arg('end'))
     .orderBy('startAt')
     .orderBy('id')
-    .limit(arg('limit')),
+    // SQLite plans a statement anew for each call if its limit is a bare parameter.
+    .limit(eb => eb.cast<number>(arg('limit'), 'integer')),
 );
 
 export async function listBookings(

@@ -21,7 +21,7 @@ import {
   type Guess,
 } from './waits';
 
-const invalidCredentials = () =>
+export const invalidCredentials = () =>
   new ApiError(401, {
     code: 'invalid_credentials',
     message: 'The e-mail, username or password is not right.',
