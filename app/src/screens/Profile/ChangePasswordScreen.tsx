@@ -14,8 +14,6 @@ import SendButton from '../../components/common/SendButton';
 import TextField from '../../components/common/TextField';
 import type {ScreenProps} from '../../routes/params';
 import {useForm} from '../../shared/hooks/useForm';
-import {useAppDispatch} from '../../shared/redux/hooks';
-import {registerForPush} from '../../shared/redux/inbox';
 import {useSession} from '../../shared/session/context';
 
 const schema = withRepeat(changePasswordSchema);
@@ -24,7 +22,6 @@ export default function ChangePasswordScreen({
   navigation,
 }: ScreenProps<'ChangePassword'>) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const session = useSession();
   const newPassword = useRef<TextInput>(null);
   const [changed, setChanged] = useState(false);
@@ -34,8 +31,6 @@ export default function ChangePasswordScreen({
     async onSubmit(values) {
       await session.changePassword(changePasswordSchema.parse(values));
       setChanged(true);
-      // The device token went with the session that the change replaced.
-      dispatch(registerForPush());
     },
   });
 
