@@ -1,6 +1,8 @@
 import {SLOT_LENGTHS} from '@doctor-companion/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {space} from '../../styles';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import Choices from '../common/Choices';
@@ -47,19 +49,20 @@ export default function HoursSection({
           }
         />
       </ButtonRow>
-      <Notice kind="error" text={errors.dailyEnd} />
-      {children}
       {untilMidnight ? (
         <IconLine icon="weather-night" text={t('editor.endsAtMidnight')} />
       ) : (
         <Button
           compact
           mode="text"
+          style={styles.midnight}
           icon="weather-night"
           label={t('editor.untilMidnight')}
           onPress={() => onChange({dailyEnd: MIDNIGHT.saved})}
         />
       )}
+      <Notice kind="error" text={errors.dailyEnd} />
+      {children}
       <Choices
         label={t('editor.slotLength')}
         options={SLOT_OPTIONS}
@@ -69,3 +72,7 @@ export default function HoursSection({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  midnight: {alignSelf: 'flex-end', marginVertical: -space.sm},
+});
