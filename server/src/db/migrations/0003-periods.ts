@@ -24,4 +24,9 @@ create index periods_by_start on periods ("startDate", id);
 create index periods_by_status on periods (status, "startDate", id);
 create index periods_by_facility on periods ("facilityId", "startDate", id);
 create index periods_to_review on periods ("facilityId", status, "startDate", id);
+
+-- Without these, SQLite looks for one doctor's periods among a whole facility's.
+create index own_periods_by_facility on periods ("providerId", "facilityId", "startDate", id);
+create index own_periods_by_status on periods ("providerId", status, "startDate", id);
+create index own_periods_to_review on periods ("providerId", "facilityId", status, "startDate", id);
 `;
