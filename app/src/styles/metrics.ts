@@ -5,7 +5,6 @@ export const radius = {
   control: 8,
   card: 12,
   bubble: 15,
-  dialog: 16,
   panel: 20,
   round: 999,
 };

@@ -7,7 +7,6 @@ export const MAX_MESSAGE_LENGTH = 2000;
 export const newMessageSchema = z.object({
   text: requiredText(MAX_MESSAGE_LENGTH),
 });
-export type NewMessage = z.infer<typeof newMessageSchema>;
 
 export const newThreadSchema = z.object({
   facilityId: idSchema,

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSignOut} from '../../components/Account/useSignOut';
+import AffectedLink from '../../components/Bookings/AffectedLink';
 import Button from '../../components/common/Button';
+import MenuRow from '../../components/common/MenuRow';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import {usePullToRefresh} from '../../components/common/usePullToRefresh';
-import MenuRow from '../../components/Profile/MenuRow';
 import ProviderCard from '../../components/Profile/ProviderCard';
-import {selectUnresolvedCount} from '../../shared/redux/bookings';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectQueue} from '../../shared/redux/queue/selectors';
 
@@ -16,7 +16,6 @@ export default function ProfileScreen() {
   const {navigate} = useNavigation();
   const signOut = useSignOut();
   const profile = useAppSelector(({cache}) => cache.profile);
-  const unresolved = useAppSelector(selectUnresolvedCount);
   const unsent = useAppSelector(state => selectQueue(state).length);
   const unread = useAppSelector(({cache}) =>
     Object.values(cache.threads.entities).reduce(
@@ -59,14 +58,7 @@ export default function ProfileScreen() {
           label={t('profile.emergency')}
           onPress={() => navigate('Emergency')}
         />
-        {unresolved > 0 && (
-          <MenuRow
-            icon="calendar-alert"
-            label={t('profile.affected')}
-            alert={t('profile.unresolved', {count: unresolved})}
-            onPress={() => navigate('AffectedBookings')}
-          />
-        )}
+        <AffectedLink />
         {unsent > 0 && (
           <MenuRow
             icon="cloud-upload-outline"

@@ -5,9 +5,6 @@ const NO_FACILITIES: Facility[] = [];
 
 export const selectOnline = (state: RootState) => state.status.online;
 
-export const selectProvider = (state: RootState) =>
-  state.cache.profile?.provider;
-
 export const selectFacilities = (state: RootState) =>
   state.cache.profile?.facilities ?? NO_FACILITIES;
 

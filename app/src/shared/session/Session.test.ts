@@ -1,7 +1,9 @@
+import {newPeriodAt} from '@doctor-companion/domain';
 import {note, until, worldForEachTest} from '../../../test/phone';
 import {profileRequest} from '../../services/api/sync';
 import {now} from '../../services/clock';
 import {RequestFailure} from '../../services/http/failure';
+import {editOpened, edited} from '../redux/editor';
 
 const world = worldForEachTest();
 let server, doctor, booking, phone;
@@ -249,6 +251,17 @@ describe('the end of a session', () => {
       phone.storage.text(),
       phone.keychain.secret,
     ]).toEqual(['signedOut', '[]', null]);
+  });
+
+  test('by signing out counts an unsaved period as unsent', async () => {
+    await phone.signIn(doctor);
+    const baseline = newPeriodAt(world.clinic.id, [], '2027-05-24');
+    phone.provider.store.dispatch(editOpened({baseline, fields: baseline}));
+    expect(await phone.session.countUnsent()).toBe(0);
+    phone.provider.store.dispatch(
+      edited({fields: {...baseline, weekdays: [1]}}),
+    );
+    expect(await phone.session.countUnsent()).toBe(1);
   });
 
   test('by signing out also ends it on the server, with a stale token too', async () => {

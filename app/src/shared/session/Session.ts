@@ -8,6 +8,7 @@ import type {ApiRequest, Transport} from '../../services/http/transport';
 import {bestEffort} from '../../utils/bestEffort';
 import {ProviderStorage} from '../redux/persistence';
 import {openProviderStore, type ProviderStore} from '../redux/store';
+import {selectUnsentCount} from '../redux/unsent';
 import {PasswordChange} from './PasswordChange';
 import {SavedSession, type Credentials, type LastUser} from './savedSession';
 
@@ -125,7 +126,7 @@ export class Session {
   async countUnsent(): Promise<number> {
     const {provider, credentials} = this.current ?? {};
     if (provider) {
-      return provider.store.getState().queue.actions.length;
+      return selectUnsentCount(provider.store.getState());
     }
     return credentials ? this.countStored(credentials) : 0;
   }

@@ -6,6 +6,7 @@ import {
   askBeforeClosing,
   deviceStorage,
 } from '../../services/storage/deviceStorage';
+import {selectUnsentCount} from '../redux/unsent';
 import {Session} from './Session';
 
 function deviceName(): string {
@@ -29,7 +30,7 @@ export function startSession(): Session {
       return 'waitingChanges' in state && state.waitingChanges > 0;
     }
     state.provider.flush();
-    return state.provider.store.getState().queue.actions.length > 0;
+    return selectUnsentCount(state.provider.store.getState()) > 0;
   });
   session.start();
   return session;

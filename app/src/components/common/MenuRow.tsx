@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../../styles';
-import Card from '../common/Card';
-import Icon, {type IconName} from '../common/Icon';
-import Text from '../common/Text';
+import Card from './Card';
+import Icon, {type IconName} from './Icon';
+import Text from './Text';
 
 interface Props {
   icon: IconName;
