@@ -26,13 +26,6 @@ export async function findAccount(db: Db, typedIdentifier: string) {
   return account;
 }
 
-/** A provider's row, password hash included. It never goes into a reply. */
-export type Account = NonNullable<Awaited<ReturnType<typeof findAccount>>>;
-
-export function readAccount(db: Db, id: string): Promise<Account> {
-  return selectProviders(db).where('id', '=', id).executeTakeFirstOrThrow();
-}
-
 export function asAuthor({fullName}: {fullName: string}): Author {
   return {by: fullName, byRole: 'provider'};
 }

@@ -5,7 +5,8 @@ import type {Db, Tables} from '../db/tables';
 import {found} from '../http/errors';
 import {authorizedFacilities, toStanding} from './standing';
 
-type ProviderRow = Selectable<Tables['providers']> & {
+/** A provider's row, password hash included. It never goes into a reply. */
+export type Account = Selectable<Tables['providers']> & {
   facilities: string | null;
 };
 
@@ -13,7 +14,7 @@ export function selectProviders(db: Db) {
   return db.selectFrom('providers').selectAll().select(authorizedFacilities);
 }
 
-export function toProvider(row: ProviderRow): Provider {
+export function toProvider(row: Account): Provider {
   const {facilityIds, disabled} = toStanding(row);
   return {
     id: row.id,
@@ -45,9 +46,13 @@ const facilitiesOfProvider = precompiled<{id: string}>()((db, arg) =>
     .orderBy('facilityId'),
 );
 
-export async function readProvider(db: Db, id: string): Promise<Provider> {
+export async function readAccount(db: Db, id: string): Promise<Account> {
   const [row] = await providerById(db, {id});
-  return toProvider(found(row, 'provider'));
+  return found(row, 'provider');
+}
+
+export async function readProvider(db: Db, id: string): Promise<Provider> {
+  return toProvider(await readAccount(db, id));
 }
 
 export async function readProfile(db: Db, id: string): Promise<Profile> {

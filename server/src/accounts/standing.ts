@@ -1,5 +1,7 @@
 import {sql} from 'kysely';
+import {precompiled} from '../db/precompiled';
 import type {Db} from '../db/tables';
+import {found} from '../http/errors';
 
 /** The provider whose records a query may return, and at which facilities. */
 export interface Viewer {
@@ -9,7 +11,7 @@ export interface Viewer {
 
 /** For a query on `providers`: the facilities that authorize the account now. */
 export const authorizedFacilities = sql<string | null>`(
-  select string_agg("facilityId", ',' order by "facilityId") from authorizations
+  select string_agg("facilityId", ',') from authorizations
   where "providerId" = providers.id and "withdrawnAt" is null
 )`.as('facilities');
 
@@ -18,19 +20,22 @@ export function toStanding(row: {
   facilities: string | null;
   disabledAt: number | null;
 }) {
-  const facilityIds = row.facilities?.split(',') ?? [];
+  // An ordered aggregate would have SQLite build a table on every request.
+  const facilityIds = row.facilities?.split(',').sort() ?? [];
   return {
     facilityIds,
     disabled: row.disabledAt !== null || facilityIds.length === 0,
   };
 }
 
-export async function standingOf(db: Db, providerId: string) {
-  return toStanding(
-    await db
-      .selectFrom('providers')
-      .select(['disabledAt', authorizedFacilities])
-      .where('id', '=', providerId)
-      .executeTakeFirstOrThrow(),
-  );
+const standingById = precompiled<{id: string}>()((db, arg) =>
+  db
+    .selectFrom('providers')
+    .select(['disabledAt', authorizedFacilities])
+    .where('id', '=', arg('id')),
+);
+
+export async function standingOf(db: Db, id: string) {
+  const [row] = await standingById(db, {id});
+  return toStanding(found(row, 'provider'));
 }

@@ -4,14 +4,9 @@ import {transact, withProvider} from '../../db/writes';
 import {accountDisabled, invalidField, unauthorized} from '../../http/errors';
 import type {Services} from '../../services';
 import type {Session} from '../accessTokens';
-import {
-  asAuthor,
-  readAccount,
-  replacePassword,
-  type Account,
-} from '../credentials';
+import {asAuthor, replacePassword} from '../credentials';
 import {hashPassword, passwordMatches} from '../passwords';
-import {readProvider} from '../profiles';
+import {readProvider, readAccount, type Account} from '../profiles';
 import {selectLiveSessions} from '../sessions';
 import {passwordChangedMail, type Post} from './mails';
 import {checkNewPassword} from './passwordPolicy';

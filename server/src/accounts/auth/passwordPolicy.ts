@@ -1,8 +1,8 @@
 import {normalizeIdentifier} from '@doctor-companion/domain';
 import {dictionary} from '@zxcvbn-ts/language-common';
 import {invalidField} from '../../http/errors';
-import type {Account} from '../credentials';
 import {passwordMatches} from '../passwords';
+import type {Account} from '../profiles';
 
 const WELL_KNOWN = new Set(dictionary['passwords-common']);
 

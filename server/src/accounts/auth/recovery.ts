@@ -19,11 +19,11 @@ import {
   VISITOR,
   asAuthor,
   findAccount,
-  readAccount,
   replacePassword,
   voidResetCodes,
 } from '../credentials';
 import {hashPassword, passwordMatches} from '../passwords';
+import {readAccount} from '../profiles';
 import {randomText} from '../secrets';
 import {passwordChangedMail, resetCodeMail, type Post} from './mails';
 import {checkNewPassword} from './passwordPolicy';

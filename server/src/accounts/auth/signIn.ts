@@ -8,9 +8,9 @@ import {
 } from '../../db/writes';
 import {ApiError, accountDisabled} from '../../http/errors';
 import type {Services} from '../../services';
-import {VISITOR, asAuthor, findAccount, readAccount} from '../credentials';
+import {VISITOR, asAuthor, findAccount} from '../credentials';
 import {passwordMatches} from '../passwords';
-import {toProvider} from '../profiles';
+import {toProvider, readAccount} from '../profiles';
 import {openSession} from '../sessions';
 import {throwIfRefused} from './refusals';
 import {
