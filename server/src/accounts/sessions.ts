@@ -1,5 +1,6 @@
 import {DAY_MS, MINUTE_MS, toIso, type Tokens} from '@doctor-companion/domain';
 import {newId} from '../db/ids';
+import {precompiled} from '../db/precompiled';
 import type {Db} from '../db/tables';
 import type {ProviderWrite, Write} from '../db/writes';
 import {hashSecret, newSecret} from './secrets';
@@ -8,6 +9,46 @@ export const ACCESS_MS = 15 * MINUTE_MS;
 export const IDLE_MS = 7 * DAY_MS;
 export const LONGEST_SESSION_MS = 30 * DAY_MS;
 
+const insertPair = precompiled<{
+  accessHash: string;
+  refreshHash: string;
+  sessionId: string;
+  parentHash: string | null;
+  accessExpiresAt: number;
+}>()((db, arg) =>
+  db
+    .insertInto('tokenPairs')
+    .values({
+      accessHash: arg('accessHash'),
+      refreshHash: arg('refreshHash'),
+      sessionId: arg('sessionId'),
+      parentHash: arg('parentHash'),
+      accessExpiresAt: arg('accessExpiresAt'),
+    }),
+);
+
+const insertSession = precompiled<{
+  id: string;
+  providerId: string;
+  deviceName: string;
+  temporary: number;
+  createdAt: number;
+  lastUsedAt: number;
+  expiresAt: number;
+}>()((db, arg) =>
+  db
+    .insertInto('sessions')
+    .values({
+      id: arg('id'),
+      providerId: arg('providerId'),
+      deviceName: arg('deviceName'),
+      temporary: arg('temporary'),
+      createdAt: arg('createdAt'),
+      lastUsedAt: arg('lastUsedAt'),
+      expiresAt: arg('expiresAt'),
+    }),
+);
+
 export async function mintTokens(
   write: Write,
   session: {id: string; expiresAt: number},
@@ -15,16 +56,13 @@ export async function mintTokens(
 ): Promise<Tokens> {
   const accessToken = `${session.id}.${newSecret()}`;
   const refreshToken = `${session.id}.${newSecret()}`;
-  await write.db
-    .insertInto('tokenPairs')
-    .values({
-      accessHash: hashSecret(accessToken),
-      refreshHash: hashSecret(refreshToken),
-      sessionId: session.id,
-      parentHash,
-      accessExpiresAt: write.now + ACCESS_MS,
-    })
-    .execute();
+  await insertPair(write.db, {
+    accessHash: hashSecret(accessToken),
+    refreshHash: hashSecret(refreshToken),
+    sessionId: session.id,
+    parentHash,
+    accessExpiresAt: write.now + ACCESS_MS,
+  });
   return {
     accessToken,
     refreshToken,
@@ -45,7 +83,7 @@ export async function openSession(
     lastUsedAt: write.now,
     expiresAt: write.now + IDLE_MS,
   };
-  await write.db.insertInto('sessions').values(session).execute();
+  await insertSession(write.db, session);
   return mintTokens(write, session, null);
 }
 

@@ -13,6 +13,28 @@ interface AuditEvent {
   detail?: string;
 }
 
+const insertEntry = precompiled<{
+  id: string;
+  at: number;
+  action: string;
+  by: string;
+  providerId: string | null;
+  facilityId: string | null;
+  detail: string;
+}>()((db, arg) =>
+  db
+    .insertInto('audit')
+    .values({
+      id: arg('id'),
+      at: arg('at'),
+      action: arg('action'),
+      by: arg('by'),
+      providerId: arg('providerId'),
+      facilityId: arg('facilityId'),
+      detail: arg('detail'),
+    }),
+);
+
 const shareWithFacilities = precompiled<{
   providerId: string;
   at: number;
@@ -41,18 +63,15 @@ export async function audit(
 ): Promise<void> {
   const {db, now: at} = write;
   const id = newId();
-  await db
-    .insertInto('audit')
-    .values({
-      id,
-      at,
-      action,
-      by: write.author.by,
-      providerId,
-      facilityId,
-      detail,
-    })
-    .execute();
+  await insertEntry(db, {
+    id,
+    at,
+    action,
+    by: write.author.by,
+    providerId: providerId ?? null,
+    facilityId: facilityId ?? null,
+    detail,
+  });
   if (facilityId) {
     await db
       .insertInto('auditReaders')

@@ -2,11 +2,12 @@ import {
   sql,
   type Compilable,
   type CompiledQuery,
+  type DialectAdapter,
   type RawBuilder,
 } from 'kysely';
 import type {Db} from './tables';
 
-type Value = string | number;
+type Value = string | number | null;
 type Placeholder<Args> = <Name extends keyof Args & string>(
   name: Name,
 ) => RawBuilder<Args[Name]>;
@@ -21,12 +22,14 @@ class Hole {
  */
 export function precompiled<Args extends Record<string, Value>>() {
   return <Row>(build: (db: Db, arg: Placeholder<Args>) => Compilable<Row>) => {
-    const compiledFor = new WeakMap<Db, CompiledQuery<Row>>();
+    const compiledFor = new WeakMap<DialectAdapter, CompiledQuery<Row>>();
     return async (db: Db, args: Args): Promise<Row[]> => {
-      let query = compiledFor.get(db);
+      // Each transaction is a new `db`, but shares its database's adapter.
+      const {adapter} = db.getExecutor();
+      let query = compiledFor.get(adapter);
       if (!query) {
         query = build(db, name => sql`${new Hole(name)}`).compile();
-        compiledFor.set(db, query);
+        compiledFor.set(adapter, query);
       }
       const parameters = query.parameters.map(value =>
         value instanceof Hole ? args[value.name] : value,

@@ -2,6 +2,7 @@ import {standingOf} from '../accounts/standing';
 import type {ChangeKind} from '../changes/tables';
 import {notFound} from '../http/errors';
 import type {Services} from '../services';
+import {precompiled} from './precompiled';
 import type {Db} from './tables';
 
 /** Who a history entry or an audit row names. */
@@ -37,6 +38,14 @@ export interface ProviderWrite extends Write {
 
 const CHANGES_PER_INSERT = 1000;
 
+const raiseRevision = precompiled<{id: string}>()((db, arg) =>
+  db
+    .updateTable('providers')
+    .set(eb => ({revision: eb('revision', '+', 1)}))
+    .where('id', '=', arg('id'))
+    .returning('revision'),
+);
+
 export async function transact<Result>(
   {database, clock, feed}: Services,
   author: Author,
@@ -70,13 +79,7 @@ export async function withProvider<Result>(
   providerId: string,
   work: (write: ProviderWrite) => Promise<Result>,
 ): Promise<Result> {
-  const provider = write.db
-    .updateTable('providers')
-    .where('id', '=', providerId);
-  const locked = await provider
-    .set(eb => ({revision: eb('revision', '+', 1)}))
-    .returning('revision')
-    .executeTakeFirst();
+  const [locked] = await raiseRevision(write.db, {id: providerId});
   if (!locked) {
     throw notFound('provider');
   }
@@ -110,7 +113,11 @@ export async function withProvider<Result>(
       .execute();
   }
   if (everything) {
-    await provider.set({reloadBefore: revision}).execute();
+    await write.db
+      .updateTable('providers')
+      .set({reloadBefore: revision})
+      .where('id', '=', providerId)
+      .execute();
   }
   await write.announce(providerId);
   return result;

@@ -140,19 +140,31 @@ export async function settleGuess(
   }
 }
 
+const upsertAddress = precompiled<{
+  providerId: string;
+  address: string;
+  signedInAt: number;
+}>()((db, arg) =>
+  db
+    .insertInto('knownAddresses')
+    .values({
+      providerId: arg('providerId'),
+      address: arg('address'),
+      signedInAt: arg('signedInAt'),
+    })
+    .onConflict(same =>
+      same
+        .columns(['providerId', 'address'])
+        .doUpdateSet({signedInAt: arg('signedInAt')}),
+    ),
+);
+
 export async function rememberAddress(
   write: Write,
   providerId: string,
   address: string,
 ): Promise<void> {
-  const signedInAt = write.now;
-  await write.db
-    .insertInto('knownAddresses')
-    .values({providerId, address, signedInAt})
-    .onConflict(same =>
-      same.columns(['providerId', 'address']).doUpdateSet({signedInAt}),
-    )
-    .execute();
+  await upsertAddress(write.db, {providerId, address, signedInAt: write.now});
 }
 
 export async function clearWaits(
