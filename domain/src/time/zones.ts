@@ -23,6 +23,20 @@ function zoneNamed(timezone: string): MomentZone {
   return zone;
 }
 
+function firstAbove(ascending: number[], value: number): number {
+  let low = 0;
+  let high = ascending.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((ascending[middle] ?? Infinity) > value) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}
+
 /**
  * Returns a reader of one zone's wall clock, for use in loops. A skipped time
  * is read with the offset before the change; a repeated time is its first
@@ -32,13 +46,22 @@ export function wallClockOf(
   timezone: string,
 ): (dayNumber: number, minutes: number) => number {
   const zone = zoneNamed(timezone);
+  // The stretch between two clock changes in which the last reading fell.
+  let from = Infinity;
+  let until = -Infinity;
+  let offset = 0;
   return (dayNumber, minutes) => {
     const wall = dayNumber * DAY_MS + minutes * MINUTE_MS;
+    if (wall < from || wall >= until) {
+      const index = firstAbove(zone.untils, wall);
+      from = zone.untils[index - 1] ?? -Infinity;
+      until = zone.untils[index] ?? Infinity;
+      offset = zone.utcOffset(wall);
+    }
     // `parse` scans the zone's whole history, so it is kept for the days
-    // around a clock change. `utcOffset` is a binary search.
-    const before = zone.utcOffset(wall - DAY_MS);
-    const steady = before === zone.utcOffset(wall + DAY_MS);
-    return wall + (steady ? before : zone.parse(wall)) * MINUTE_MS;
+    // around a clock change.
+    const steady = wall - from > DAY_MS && until - wall > DAY_MS;
+    return wall + (steady ? offset : zone.parse(wall)) * MINUTE_MS;
   };
 }
 
