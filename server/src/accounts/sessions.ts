@@ -16,15 +16,13 @@ const insertPair = precompiled<{
   parentHash: string | null;
   accessExpiresAt: number;
 }>()((db, arg) =>
-  db
-    .insertInto('tokenPairs')
-    .values({
-      accessHash: arg('accessHash'),
-      refreshHash: arg('refreshHash'),
-      sessionId: arg('sessionId'),
-      parentHash: arg('parentHash'),
-      accessExpiresAt: arg('accessExpiresAt'),
-    }),
+  db.insertInto('tokenPairs').values({
+    accessHash: arg('accessHash'),
+    refreshHash: arg('refreshHash'),
+    sessionId: arg('sessionId'),
+    parentHash: arg('parentHash'),
+    accessExpiresAt: arg('accessExpiresAt'),
+  }),
 );
 
 const insertSession = precompiled<{
@@ -36,17 +34,15 @@ const insertSession = precompiled<{
   lastUsedAt: number;
   expiresAt: number;
 }>()((db, arg) =>
-  db
-    .insertInto('sessions')
-    .values({
-      id: arg('id'),
-      providerId: arg('providerId'),
-      deviceName: arg('deviceName'),
-      temporary: arg('temporary'),
-      createdAt: arg('createdAt'),
-      lastUsedAt: arg('lastUsedAt'),
-      expiresAt: arg('expiresAt'),
-    }),
+  db.insertInto('sessions').values({
+    id: arg('id'),
+    providerId: arg('providerId'),
+    deviceName: arg('deviceName'),
+    temporary: arg('temporary'),
+    createdAt: arg('createdAt'),
+    lastUsedAt: arg('lastUsedAt'),
+    expiresAt: arg('expiresAt'),
+  }),
 );
 
 export async function mintTokens(

@@ -22,17 +22,15 @@ const insertEntry = precompiled<{
   facilityId: string | null;
   detail: string;
 }>()((db, arg) =>
-  db
-    .insertInto('audit')
-    .values({
-      id: arg('id'),
-      at: arg('at'),
-      action: arg('action'),
-      by: arg('by'),
-      providerId: arg('providerId'),
-      facilityId: arg('facilityId'),
-      detail: arg('detail'),
-    }),
+  db.insertInto('audit').values({
+    id: arg('id'),
+    at: arg('at'),
+    action: arg('action'),
+    by: arg('by'),
+    providerId: arg('providerId'),
+    facilityId: arg('facilityId'),
+    detail: arg('detail'),
+  }),
 );
 
 const shareWithFacilities = precompiled<{
