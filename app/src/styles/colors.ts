@@ -18,6 +18,7 @@ export const colors = {
   dangerFill: '#FFF5F5',
   noticeFill: '#FFF4E0',
   scrim: '#00000080',
+  pressed: '#0000001F',
   transparent: 'transparent',
 };
 
